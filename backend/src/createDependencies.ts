@@ -1,0 +1,32 @@
+import type { ApiConfig, WorkerConfig } from "./config.ts"
+import { createDatabase } from "./db/database.ts"
+import type { AppDependencies, StorageDependencies } from "./dependencies.ts"
+import { createSmtpMailer } from "./email/smtpMailer.ts"
+import { sanitizeImage } from "./extraction/image/sanitizeImage.ts"
+import { extractOrdersFromText } from "./extraction/orders/index.ts"
+import { createLogger } from "./lib/logger.ts"
+import { rejectingReceiptVerifier } from "./services/plans/receiptVerifier.ts"
+import { createMediaStore } from "./services/scans/mediaStore.ts"
+import { ScanWatcher } from "./services/scans/scanWatcher.ts"
+
+export function createStorageDependencies(config: WorkerConfig): StorageDependencies {
+  const logger = createLogger(config.LOG_LEVEL)
+  return {
+    logger,
+    database: createDatabase(config.DATABASE_URL, logger),
+    mediaStore: createMediaStore(config.MEDIA_DIRECTORY),
+  }
+}
+
+export function createAppDependencies(config: ApiConfig): AppDependencies {
+  const storage = createStorageDependencies(config)
+  return {
+    ...storage,
+    config,
+    mailer: createSmtpMailer(config),
+    receiptVerifier: rejectingReceiptVerifier,
+    scanWatcher: new ScanWatcher(storage.database),
+    sanitizeImage,
+    extractOrdersFromText,
+  }
+}
