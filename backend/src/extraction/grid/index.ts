@@ -1,0 +1,6 @@
+export { completeGrid } from "./completeGrid.ts"
+export { detectGrid } from "./detectGrid.ts"
+export { extractFreeTable } from "./extractFreeTable.ts"
+export { getCellText } from "./gridCells.ts"
+export { mergeFreeTables } from "./mergeFreeTables.ts"
+export type { Grid, GridCell } from "./types.ts"

@@ -1,0 +1,128 @@
+import { getMedian, getQuantile } from "../../statistics.ts"
+import { isNumericColumn, isNumericText } from "../content/valueTypes.ts"
+import type { FragmentRow, Layout } from "../types.ts"
+import { getFragmentText, joinRows } from "./fragments.ts"
+import { measureBoundaries, type RowBoundary } from "./rowBoundaries.ts"
+import { getRowCenter } from "./textRows.ts"
+
+// Distances are in text heights.
+const MAX_LINE_DISTANCE = 2.2
+const MAX_STAGGER = 0.75
+const MAX_STRADDLING_DISTANCE = 2
+
+// Shares of the usual distance between rows.
+const TIGHT_DISTANCE_SHARE = 0.88
+const VERY_TIGHT_DISTANCE_SHARE = 0.72
+const MAX_DISTANCE_SHARE = 1.15
+
+const MAX_SPARSE_FILLED_SHARE = 0.5
+/** Rulings that leave more than this share of the lines in one band do not mark each row. */
+const MAX_BAND_SHARE = 0.6
+
+function areDisjoint(first: FragmentRow, second: FragmentRow): boolean {
+  return first.every((cell, index) => cell.length === 0 || second[index].length === 0)
+}
+
+/** Joins text rows that are offset by part of a line, as vertically centred cells are. */
+function joinStaggeredRows(rows: FragmentRow[], textHeight: number): FragmentRow[] {
+  const centers = rows.map((row) => getRowCenter(row.flat()) / textHeight)
+  const isStraddled = (index: number) =>
+    centers[index + 1] - centers[index - 1] < MAX_STRADDLING_DISTANCE &&
+    areDisjoint(rows[index - 1], rows[index]) &&
+    areDisjoint(rows[index], rows[index + 1])
+  return joinRowsWhere(
+    rows,
+    (index) =>
+      isStraddled(index) ||
+      isStraddled(index + 1) ||
+      (centers[index + 1] - centers[index] < MAX_STAGGER &&
+        areDisjoint(rows[index], rows[index + 1])),
+  )
+}
+
+/** Joins `rows[index + 1]` to the row above it wherever `shouldJoin(index)`. */
+function joinRowsWhere(rows: FragmentRow[], shouldJoin: (index: number) => boolean): FragmentRow[] {
+  const joined = rows.slice(0, 1)
+  rows.slice(1).forEach((row, index) => {
+    if (shouldJoin(index)) joined[joined.length - 1] = joinRows(joined[joined.length - 1], row)
+    else joined.push(row)
+  })
+  return joined
+}
+
+/** Whether rulings or stripes mark each row, so that their absence marks a wrapped line. */
+function areRowsDrawn(boundaries: RowBoundary[]): boolean {
+  const drawnIndexes = boundaries.flatMap(({ isDrawn }, index) => (isDrawn ? index : []))
+  const bandSizes = [...drawnIndexes, boundaries.length].map(
+    (end, index) => end - (drawnIndexes[index - 1] ?? -1),
+  )
+  const undrawnRowCount = boundaries.filter(
+    ({ isDrawn, isCertain, resemblesNewRow }) => !isDrawn && (isCertain || resemblesNewRow),
+  ).length
+  return (
+    drawnIndexes.length >= Math.max(2, 2 * undrawnRowCount) &&
+    Math.max(...bandSizes) <= MAX_BAND_SHARE * (boundaries.length + 1)
+  )
+}
+
+function getRowDistance(boundaries: RowBoundary[]): number {
+  const getDistances = (selection: RowBoundary[]) => selection.map(({ distance }) => distance)
+  const rowStarts = boundaries.filter(
+    (boundary) => boundary.isDrawn || boundary.isCertain || boundary.resemblesNewRow,
+  )
+  return rowStarts.length > 2
+    ? getMedian(getDistances(rowStarts))
+    : getQuantile(getDistances(boundaries), 0.6)
+}
+
+function classifyBoundary(boundary: RowBoundary, rowDistance: number, rowsAreDrawn: boolean) {
+  const { distance, resemblesNewRow, canWrap, filledShare } = boundary
+  if (boundary.isDrawn || boundary.isCertain || distance > MAX_LINE_DISTANCE) return "newRow"
+  const isTight = distance < TIGHT_DISTANCE_SHARE * rowDistance
+  if (rowsAreDrawn && (isTight || !resemblesNewRow)) return "wrapped"
+  if (!canWrap) return "newRow"
+  if (isTight && filledShare < 1) return "wrapped"
+  if (distance < VERY_TIGHT_DISTANCE_SHARE * rowDistance) return "probablyWrapped"
+  const isSparseTail =
+    boundary.startsInLowerCase && filledShare <= MAX_SPARSE_FILLED_SHARE && boundary.isSubset
+  return isSparseTail && distance < MAX_DISTANCE_SHARE * rowDistance ? "probablyWrapped" : "newRow"
+}
+
+/** Whether `rows[1]` holds words, and no number, above the numeric columns, as a header does. */
+function continuesHeader(
+  rows: FragmentRow[],
+  { isDrawn, isCertain, distance }: RowBoundary,
+): boolean {
+  const [, second, ...body] = rows.map((row) => row.map(getFragmentText))
+  const texts = second.filter(
+    (text, index) => text && isNumericColumn(body.map((row) => row[index])),
+  )
+  const isHeaderText = (text: string) => !isNumericText(text) && /\p{L}{2}|[(%$]/u.test(text)
+  return (
+    !isDrawn &&
+    !isCertain &&
+    distance <= MAX_LINE_DISTANCE &&
+    texts.length > 1 &&
+    texts.every(isHeaderText)
+  )
+}
+
+function markUncertain(row: FragmentRow): FragmentRow {
+  return row.map((cell) => cell.map((fragment) => ({ ...fragment, isUncertain: true })))
+}
+
+/** Turns text rows into table rows by joining the lines of multi-line cells. */
+export function joinWrappedRows(textRows: FragmentRow[], layout: Layout): FragmentRow[] {
+  const rows = joinStaggeredRows(textRows, layout.textHeight)
+  const boundaries = measureBoundaries(rows, layout)
+  const [rowDistance, rowsAreDrawn] = [getRowDistance(boundaries), areRowsDrawn(boundaries)]
+  const kinds = boundaries.map((boundary, index) =>
+    index === 0 && continuesHeader(rows, boundary)
+      ? "wrapped"
+      : classifyBoundary(boundary, rowDistance, rowsAreDrawn),
+  )
+  const markedRows = rows.map((row, index) =>
+    kinds[index - 1] === "probablyWrapped" ? markUncertain(row) : row,
+  )
+  return joinRowsWhere(markedRows, (index) => kinds[index] !== "newRow")
+}

@@ -1,0 +1,119 @@
+import { range, sumBy } from "es-toolkit"
+import { getCenterX, getUnionBox } from "../../geometry.ts"
+import { clamp, getMedian } from "../../statistics.ts"
+import type { Box } from "../../types.ts"
+import { containsPosition, getGaps, getLength, mergeIntervals } from "../intervals.ts"
+import type { Fragment, Interval, Layout } from "../types.ts"
+import { getRowCenter } from "./textRows.ts"
+
+/** The boundary between two columns. */
+export interface Separator {
+  x: number
+  /** The pieces of the ruling that draws it. Empty when it is only white space. */
+  rulings: Box[]
+}
+
+// Lengths are in text heights.
+const BIN_WIDTH = 0.1
+const WORD_GAP = 0.5
+const COLUMN_GAP = 1.1
+const RULING_TOLERANCE = 0.3
+
+// A gap of at least `COLUMN_GAP` gives one vote for a separator within it.
+const WORD_GAP_VOTE = 0.02
+const CROSSING_VOTE = -1.5
+/** A row without a column gap may be a title or a note, which says little about the columns. */
+const PROSE_CROSSING_VOTE = -0.4
+const MIN_VOTES = 0.8
+
+const MIN_RULED_ROW_SHARE = 0.5
+const MAX_CROSSED_ROW_SHARE = 0.5
+/** Beside ruled separators, an unruled one needs votes from this share of the rows. */
+const MIN_UNRULED_VOTE_SHARE = 0.7
+
+interface Vote extends Interval {
+  weight: number
+}
+
+function getRowWords(row: Fragment[]): Interval[] {
+  return mergeIntervals(
+    row.flatMap((fragment) => fragment.words),
+    0,
+  )
+}
+
+export function hasColumnGap(row: Fragment[], textHeight: number): boolean {
+  return getGaps(getRowWords(row)).some((gap) => getLength(gap) >= COLUMN_GAP * textHeight)
+}
+
+export function isRuledAt({ rulings }: Separator, y: number): boolean {
+  return rulings.some((ruling) => ruling.top <= y && y <= ruling.bottom)
+}
+
+function findRuledSeparators(rows: Fragment[][], { rulings, textHeight }: Layout): Separator[] {
+  const rowProfiles = rows.map((row) => ({ y: getRowCenter(row), words: getRowWords(row) }))
+  const tableRowCount = rows.filter((row) => row.length > 1).length
+  return mergeIntervals(rulings.vertical, RULING_TOLERANCE * textHeight)
+    .map(({ left, right }) =>
+      rulings.vertical.filter((ruling) => ruling.left >= left && ruling.left <= right),
+    )
+    .map((pieces) => ({ x: getMedian(pieces.map((piece) => piece.left)), rulings: pieces }))
+    .filter((separator) => {
+      const ruledRows = rowProfiles.filter(({ y }) => isRuledAt(separator, y))
+      const crossedRows = ruledRows.filter(({ words }) =>
+        words.some((word) => containsPosition(word, separator.x)),
+      )
+      return (
+        ruledRows.some(
+          ({ words }) => words[0].left < separator.x && separator.x < words[words.length - 1].left,
+        ) &&
+        ruledRows.length >= Math.max(2, MIN_RULED_ROW_SHARE * tableRowCount) &&
+        crossedRows.length <= MAX_CROSSED_ROW_SHARE * ruledRows.length
+      )
+    })
+}
+
+function getRowVotes(row: Fragment[], textHeight: number): Vote[] {
+  const words = getRowWords(row)
+  const crossingWeight = hasColumnGap(row, textHeight) ? CROSSING_VOTE : PROSE_CROSSING_VOTE
+  const getGapWeight = (gap: Interval) =>
+    clamp((getLength(gap) / textHeight - WORD_GAP) / (COLUMN_GAP - WORD_GAP), WORD_GAP_VOTE, 1)
+  return [
+    ...words.map((word) => ({ ...word, weight: crossingWeight })),
+    ...getGaps(words).map((gap) => ({ ...gap, weight: getGapWeight(gap) })),
+  ]
+}
+
+/** The middle of the first run of positions that has the largest sum of votes. */
+function findBestPosition(votes: Vote[], bounds: Interval, binWidth: number): number {
+  const getBin = (x: number) => Math.round((x - bounds.left) / binWidth)
+  const totals = range(getBin(bounds.right) + 1).fill(0)
+  for (const { left, right, weight } of votes) {
+    for (let bin = getBin(left), end = getBin(right); bin < end; bin++) totals[bin] += weight
+  }
+  const start = totals.reduce((best, total, bin) => (total > totals[best] ? bin : best), 0)
+  let end = start
+  while (totals[end] === totals[start]) end++
+  return bounds.left + getCenterX({ left: start, right: end }) * binWidth
+}
+
+/**
+ * Finds the column separators, from left to right: first the vertical rulings, then, greedily, the
+ * positions where the gaps of most rows line up. Each gap supports one separator only.
+ */
+export function findSeparators(rows: Fragment[][], layout: Layout): Separator[] {
+  const { textHeight } = layout
+  const bounds = getUnionBox(rows.flat().map((fragment) => fragment.box))
+  const separators = findRuledSeparators(rows, layout)
+  const minVotes = separators.length > 1 ? MIN_UNRULED_VOTE_SHARE * rows.length : MIN_VOTES
+  const allVotes = rows.flatMap((row) => getRowVotes(row, textHeight))
+  for (;;) {
+    const votes = allVotes.filter(
+      (vote) => vote.weight < 0 || !separators.some(({ x }) => containsPosition(vote, x)),
+    )
+    const x = findBestPosition(votes, bounds, BIN_WIDTH * textHeight)
+    if (sumBy(votes, (vote) => (containsPosition(vote, x) ? vote.weight : 0)) < minVotes) break
+    separators.push({ x, rulings: [] })
+  }
+  return separators.sort((first, second) => first.x - second.x)
+}

@@ -1,0 +1,64 @@
+import type { Box, Point, TextLine } from "../types.ts"
+
+export type Interval = Pick<Box, "left" | "right">
+
+/** A line of text, a part of one, or ink that the text detector missed. */
+export interface Fragment {
+  /** In page coordinates. The text is empty for ink that has not been read. */
+  line: TextLine
+  /** In flattened coordinates, where rows are level and columns are upright. */
+  box: Box
+  /** The ink of each word from left to right, in flattened coordinates. */
+  words: Interval[]
+  /** Flattened x minus page x. */
+  xShift: number
+  needsReading: boolean
+  /** Whether the fragment runs across a column separator. */
+  isSpanning: boolean
+  /** Whether the fragment may belong to another row. */
+  isUncertain?: boolean
+}
+
+/** For each column, its fragments in reading order. */
+export type FragmentRow = Fragment[][]
+
+/** A drawn or printed line in page coordinates. */
+export interface Ruling {
+  points: Point[]
+  /** Darkness relative to the paper, 0 to 1. */
+  contrast: number
+}
+
+export interface ByDirection<Value> {
+  horizontal: Value
+  vertical: Value
+}
+
+/** What the structure analysis knows about a page, in flattened coordinates. */
+export interface Layout {
+  /** The median line height. Every length threshold is a multiple of it. */
+  textHeight: number
+  fragments: Fragment[]
+  /** Boxes of zero thickness. */
+  rulings: ByDirection<Box[]>
+  /** Whether the fill colour changes between two vertically adjacent boxes in page coordinates. */
+  hasFillEdge(upper: Box, lower: Box): boolean
+}
+
+export interface GridCell {
+  /** In reading order. A span with empty text is ink that `completeGrid` has yet to read. */
+  spans: TextLine[]
+  /** Whether the row or column of the cell's text is in doubt. */
+  isUncertain: boolean
+}
+
+export interface Grid {
+  /** Rectangular. Includes the header row, if any. */
+  rows: GridCell[][]
+  /** How table-like the page is, 0 to 1. */
+  score: number
+  /** Text above and below the table: titles, notes and interface text. */
+  outside: TextLine[]
+  /** The spans that `completeGrid` reads: missed ink, and parts of lines that were split. */
+  pendingSpans: TextLine[]
+}
