@@ -11,9 +11,11 @@ export function replaceCharacters(line: TextLine, characters: readonly LineChara
   if (firstIndex === -1) return { ...line, text: "", characters: [] }
   const lastIndex = characters.findLastIndex(isVisible)
   const trimmed = characters.slice(firstIndex, lastIndex + 1)
+  const extent = { left: characters[firstIndex].left, right: characters[lastIndex].right }
+  const offsetY = (line.slope ?? 0) * (getCenterX(extent) - getCenterX(line.box))
   return {
     ...line,
-    box: { ...line.box, left: characters[firstIndex].left, right: characters[lastIndex].right },
+    box: { ...extent, top: line.box.top + offsetY, bottom: line.box.bottom + offsetY },
     text: trimmed.map((character) => character.text).join(""),
     characters: trimmed,
   }

@@ -34,6 +34,12 @@ export interface FrameProbabilities {
   alphabet: readonly string[]
 }
 
+/** Frame `index` covers the page's x range from `originX + index * frameWidth`. */
+export interface LineFrames extends FrameProbabilities {
+  originX: number
+  frameWidth: number
+}
+
 export interface LineCharacter {
   text: string
   /** Horizontal extent in page coordinates, accurate to about half a character. */
@@ -49,11 +55,13 @@ export interface LineCharacter {
 export interface TextLine {
   /** Fits the ink, from ascenders to descenders, in page coordinates. */
   box: Box
+  /** The baseline's remaining dy/dx. `box` gives the line's height at its horizontal centre. */
+  slope?: number
   /** Has no leading or trailing space. `characters[index]` describes `text[index]`. */
   text: string
   characters: LineCharacter[]
   /** Shared by all slices of a line. Null for text that did not come from an image. */
-  frames: FrameProbabilities | null
+  frames: LineFrames | null
 }
 
 /** Row-major RGB pixels of the whole page. Page point (x, y) is pixel (x * scale, y * scale). */

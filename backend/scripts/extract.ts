@@ -1,0 +1,37 @@
+// Runs the extraction pipeline on image files and prints one JSON line for each.
+import { readFile } from "node:fs/promises"
+import { parseArgs } from "node:util"
+import { createExtractionEngine, type ExtractedTable } from "../src/extraction/index.ts"
+import { exitWithUsage, resolveArgumentPath } from "./commandLine.ts"
+
+function formatTable({ columns, rows }: ExtractedTable) {
+  return {
+    columns: columns.map((cell) => cell.text),
+    rows: rows.map((row) => row.map((cell) => cell.text)),
+    // The header's row index is -1.
+    lowConfidence: [columns, ...rows].flatMap((row, index) =>
+      row.flatMap((cell, columnIndex) => (cell.isFlagged ? [[index - 1, columnIndex]] : [])),
+    ),
+  }
+}
+
+const { values, positionals: files } = parseArgs({
+  allowPositionals: true,
+  options: { mode: { type: "string" } },
+})
+const { mode } = values
+if ((mode !== "orders" && mode !== "free") || files.length === 0) {
+  exitWithUsage("extract --mode orders|free FILE...")
+}
+
+const engine = await createExtractionEngine()
+for (const file of files) {
+  try {
+    const startTime = performance.now()
+    const table = await engine.extractImage(await readFile(resolveArgumentPath(file)), mode, 0)
+    const durationMs = Math.round(performance.now() - startTime)
+    console.log(JSON.stringify({ file, ...formatTable(table), durationMs }))
+  } catch (error) {
+    console.log(JSON.stringify({ file, error: error instanceof Error ? error.message : error }))
+  }
+}

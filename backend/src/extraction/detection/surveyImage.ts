@@ -1,0 +1,68 @@
+import { sumBy } from "es-toolkit"
+import {
+  type Bitmap,
+  convertToGray,
+  getScaleForPixelCount,
+  resizeBitmap,
+  type Size,
+} from "../image/bitmap.ts"
+import type { Detector } from "../inference/models.ts"
+import { getMedian } from "../statistics.ts"
+import { computeTextMap } from "./computeTextMap.ts"
+import { type Blob, getPrincipalAxis } from "./findBlobs.ts"
+import { findTextCores, getCoreMargin, MIN_ELONGATION } from "./findTextRegions.ts"
+
+const SURVEY_PIXEL_COUNT = 300_000
+/** Keeps the text of a long screenshot legible. */
+const MIN_SHORT_SIDE = 400
+/** With fewer lines than this, the text may have been too small, so the survey is repeated. */
+const MIN_CORE_COUNT = 3
+const RETRY_ZOOM = 2.5
+
+/** A low-resolution detection pass. Every length is in the pixels of `map`. */
+export interface Survey {
+  gray: Bitmap
+  map: Bitmap
+  cores: Blob[]
+  textHeight: number
+  /** The median dy/dx of the horizontal lines. */
+  slope: number
+  isSideways: boolean
+}
+
+function getSurveyScale(size: Size): number {
+  const minimum = Math.min(1, MIN_SHORT_SIDE / Math.min(size.width, size.height))
+  return Math.max(minimum, getScaleForPixelCount(size, SURVEY_PIXEL_COUNT))
+}
+
+export function summarizeTextMap(map: Bitmap, gray: Bitmap): Survey {
+  const cores = findTextCores(map)
+  const axes = cores.map(getPrincipalAxis)
+  const elongated = axes.filter((axis) => axis.length >= MIN_ELONGATION * axis.thickness)
+  const horizontal = elongated.filter((axis) => Math.abs(axis.angle) < Math.PI / 4)
+  const heights = axes.map(
+    (axis) => axis.thickness + 2 * getCoreMargin(axis.length, axis.thickness),
+  )
+  const getTotalLength = (lines: typeof axes) => sumBy(lines, (axis) => axis.length)
+  return {
+    gray,
+    map,
+    cores,
+    textHeight: getMedian(heights),
+    slope: Math.tan(getMedian(horizontal.map((axis) => axis.angle))),
+    isSideways: getTotalLength(horizontal) < getTotalLength(elongated) / 2,
+  }
+}
+
+/** Finds the position, size and direction of the text in `image`. */
+export async function surveyImage(image: Bitmap, detect: Detector): Promise<Survey> {
+  const surveyAtScale = async (scale: number) => {
+    const resized = await resizeBitmap(image, scale)
+    return summarizeTextMap(await computeTextMap(resized, detect), convertToGray(resized))
+  }
+  const scale = getSurveyScale(image)
+  const survey = await surveyAtScale(scale)
+  if (survey.cores.length >= MIN_CORE_COUNT || scale >= 1) return survey
+  const retry = await surveyAtScale(Math.min(1, RETRY_ZOOM * scale))
+  return retry.cores.length > survey.cores.length ? retry : survey
+}

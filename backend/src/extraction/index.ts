@@ -1,0 +1,6 @@
+export { createExtractionEngine, type ExtractionEngine, mergeExtractions } from "./engine.ts"
+export { ExtractionError, type ExtractionErrorCode } from "./extractionError.ts"
+export { type SanitizedImage, sanitizeImage } from "./image/sanitizeImage.ts"
+export { extractOrdersFromText } from "./orders/index.ts"
+export { FLAG_REASONS } from "./types.ts"
+export type { ExtractedCell, ExtractedTable, ExtractionMode, SourceBox } from "./types.ts"
