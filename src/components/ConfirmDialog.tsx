@@ -1,0 +1,46 @@
+import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, ScrollView, View } from "react-native"
+import { Dialog, Portal } from "react-native-paper"
+import { Button, type ButtonProps } from "./Button"
+import { Text } from "./Text"
+
+interface ConfirmDialogProps {
+  title: string
+  message: string
+  /** Stacked above the cancel button, recommended action first. */
+  actions: ButtonProps[]
+  cancelLabel?: string
+  onCancel: () => void
+}
+
+/** Render it while it should be open. */
+export function ConfirmDialog({
+  title,
+  message,
+  actions,
+  cancelLabel,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation()
+  // The keyboard would cover the dialog on edge-to-edge Android.
+  useEffect(() => Keyboard.dismiss(), [])
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={{ borderRadius: 20, maxHeight: "90%" }}>
+        <ScrollView role="alertdialog" aria-label={title} alwaysBounceVertical={false}>
+          <View className="gap-2 px-5 pb-3">
+            <Text variant="section">{title}</Text>
+            <Text color="textMuted" className="mb-3">
+              {message}
+            </Text>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+            <Button variant="text" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  )
+}
