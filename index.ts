@@ -1,0 +1,7 @@
+import { registerApp } from "@/registerApp"
+import { createDeviceAdapters } from "@/services/adapters/deviceAdapters"
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built")
+
+registerApp(createDeviceAdapters(apiUrl))

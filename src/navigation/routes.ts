@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import type { ScanMode } from "@/services/extractor"
+
+export type TabParams = {
+  Scan: undefined
+  Forms: undefined
+  History: undefined
+  Account: undefined
+}
+
+export type StackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined
+  Welcome: undefined
+  CodeEntry: { email: string }
+  /** With `targetTableId`, the result is appended to that table's draft. */
+  Capture: { mode: ScanMode; targetTableId?: string }
+  PasteOrder: { targetTableId?: string }
+  Crop: { mode: ScanMode; imageIndex: number }
+  Preview: { tableId: string }
+  Editor: { tableId: string; rowId?: string }
+  Password: undefined
+}
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>

@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/Screen"
+
+export function AccountScreen() {
+  return <TabScreen>{null}</TabScreen>
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/Screen"
+
+export function ScanScreen() {
+  return <TabScreen>{null}</TabScreen>
+}

@@ -1,0 +1,5 @@
+export const queryKeys = {
+  account: ["account"],
+  usage: ["usage"],
+  products: ["products"],
+} as const
