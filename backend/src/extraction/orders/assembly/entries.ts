@@ -1,0 +1,53 @@
+import { flagCell } from "../../cell.ts"
+import { decodeCell } from "../../decoding/decodeCell.ts"
+import type { ExtractedCell, Page } from "../../types.ts"
+import { isAtLeast } from "../boundaries.ts"
+import type { Entry, Segment } from "../types.ts"
+import { normalizeQuantity } from "./quantities.ts"
+
+const MIN_ASSIGNMENT_CONFIDENCE = 0.8
+
+function decodeSegment(segment: Segment, page: Page | null): ExtractedCell {
+  const decoded = decodeCell(segment.spans, segment.field, page)
+  const cell = segment.field === "quantity" ? normalizeQuantity(decoded) : decoded
+  if (segment.isUnassigned) return flagCell(cell, "unassignedText")
+  return segment.confidence < MIN_ASSIGNMENT_CONFIDENCE ? flagCell(cell, "uncertainLayout") : cell
+}
+
+/** Maps the index of each item to its quantity: "2 poleras" or "poleras x2", whichever is closer. */
+function pairQuantities(segments: readonly Segment[]): Map<number, Segment> {
+  const quantities = new Map<number, Segment>()
+  segments.forEach((segment, index) => {
+    if (segment.field !== "quantity") return
+    const next = segments.at(index + 1)
+    const canLead = next?.field === "products" && !isAtLeast(next.boundary, "line")
+    const canTrail =
+      segments[index - 1]?.field === "products" &&
+      !quantities.has(index - 1) &&
+      !segments[index - 1].isQuestion &&
+      !isAtLeast(segment.boundary, "line")
+    const isMultiplier = /^x/i.test(segment.spans[0].text)
+    if (canTrail && (!canLead || isMultiplier || !isAtLeast(segment.boundary, next.boundary)))
+      quantities.set(index - 1, segment)
+    else if (canLead) quantities.set(index + 1, segment)
+  })
+  return quantities
+}
+
+/** Decodes each segment of one order as its field, and attaches quantities to their items. */
+export function decodeEntries(segments: readonly Segment[], page: Page | null): Entry[] {
+  const quantities = pairQuantities(segments)
+  const pairedSegments = new Set(quantities.values())
+  return segments.flatMap((segment, index) => {
+    if (pairedSegments.has(segment)) return []
+    const { field, isCorrection, isQuestion } = segment
+    const quantity = quantities.get(index)
+    return {
+      field,
+      cell: decodeSegment(segment, page),
+      quantity: quantity && decodeSegment(quantity, page),
+      isCorrection,
+      isQuestion,
+    }
+  })
+}

@@ -1,0 +1,148 @@
+import { minBy, partition } from "es-toolkit"
+import { foldText } from "../../../domain/text.ts"
+import { getQuantile } from "../../statistics.ts"
+import type { Page, TextLine } from "../../types.ts"
+import { getContentLines, TITLE_BAR_BOTTOM } from "../layout/interfaceText.ts"
+import { getRowText, getRuns, getTextHeight, groupRows, type TextRow } from "../layout/rows.ts"
+import type { TextRun } from "../types.ts"
+import { removeBankDetails } from "./bankDetails.ts"
+import { getBackgroundColor, getChroma, getColorDistance } from "./colors.ts"
+import { hasTimestamp, removeTimestamp } from "./timestamps.ts"
+
+export interface ChatLayout {
+  /** The contact's name or phone in the title bar. */
+  title?: TextLine
+  incoming: TextRun[]
+  outgoing: TextRun[]
+}
+
+const PRESENCE_TEXT =
+  /^(?:en ?linea|online|ult\W{0,2}(?:ima )?vez|last seen|escribiendo|typing|activ[oae]\b|toca (?:aqui|para)|tap (?:here|for)|cuenta de empresa|business (?:account|chat)|chat (?:comercial|de negocios))/
+const COMPOSER_TEXT =
+  /^\W{0,3}(?:(?:escribe|escribir|envia|enviar|type)(?: un| a)? )?(?:mensaje|message)\W{0,6}$|^q ?w ?e ?r ?t ?y/
+const QUOTE_AUTHOR_TEXT = /^(?:tu|you)$/
+
+const MIN_SIGNAL_COUNT = 2
+const MIN_OUTGOING_CHROMA = 28
+const MAX_FLAT_COLOR_DISTANCE = 4
+// In screen widths.
+const MIN_INDENT = 0.12
+const MAX_INCOMING_LEFT = 0.22
+const MIN_WRAP_LIMIT = 0.68
+const MARGIN_WIDTH = 0.015
+// In text heights.
+const MAX_INCOMING_INDENT = 2.2
+const MAX_QUOTE_MISALIGNMENT = 0.3
+const MIN_BUBBLE_PITCH = 1.8
+
+function isColored(row: Pick<TextRow, "box">, page: Page): boolean {
+  return getChroma(getBackgroundColor(page.raster, row.box)) >= MIN_OUTGOING_CHROMA
+}
+
+function isOutgoingBubble(row: Pick<TextRow, "box">, page: Page): boolean {
+  return row.box.left > MIN_INDENT * page.width && isColored(row, page)
+}
+
+/** True when `rows` share one flat background that differs from the screen's right margin. */
+function areInBubbles(rows: readonly TextRow[], { raster, width }: Page): boolean {
+  const colors = rows.map(({ box }) => getBackgroundColor(raster, box))
+  return (
+    rows.length > 1 &&
+    rows.every(({ box }, index) => {
+      const margin = getBackgroundColor(raster, {
+        ...box,
+        left: (1 - MARGIN_WIDTH) * width,
+        right: width,
+      })
+      return (
+        getColorDistance(colors[index], colors[0]) <= MAX_FLAT_COLOR_DISTANCE &&
+        getColorDistance(colors[index], margin) > MAX_FLAT_COLOR_DISTANCE
+      )
+    })
+  )
+}
+
+function splitTitleBar(page: Page) {
+  const lines = getContentLines(page)
+  const topLines = lines.filter(
+    ({ box, text }) => box.bottom < TITLE_BAR_BOTTOM * page.width && text.length > 2,
+  )
+  const presence = topLines.find(({ text }) => PRESENCE_TEXT.test(foldText(text)))
+  const first = topLines.at(0)
+  const isTitle =
+    first &&
+    first !== presence &&
+    (presence ||
+      (first.box.left > MIN_INDENT * page.width &&
+        (lines.length < page.lines.length || !isColored(first, page))))
+  const title = isTitle ? first : undefined
+  const bottom = (presence ?? title)?.box.bottom ?? -Infinity
+  return {
+    title,
+    hasPresence: presence !== undefined,
+    body: lines.filter(({ box }) => box.top > bottom),
+  }
+}
+
+/** Incoming messages are aligned at the left margin. */
+function splitSides(rows: readonly TextRow[], page: Page): TextRow[][] {
+  const candidates = rows.filter(
+    (row) => row.box.left < MAX_INCOMING_LEFT * page.width && !isOutgoingBubble(row, page),
+  )
+  const margin = minBy(candidates, ({ box }) => box.left)?.box.left ?? -Infinity
+  const maxLeft = margin + MAX_INCOMING_INDENT * getTextHeight(rows)
+  return partition(rows, (row) => row.box.left < maxLeft && !isOutgoingBubble(row, page))
+}
+
+/** A reply repeats the seller's message under "Tú", indented from the bubble's own text. */
+function removeQuotes(rows: readonly TextRow[]): TextRow[] {
+  const tolerance = MAX_QUOTE_MISALIGNMENT * getTextHeight(rows)
+  const margin = getQuantile(
+    rows.map(({ box }) => box.left),
+    0,
+  )
+  let quoteLeft = Infinity
+  return rows.filter((row) => {
+    const isAuthor = QUOTE_AUTHOR_TEXT.test(foldText(getRowText(row)))
+    if (isAuthor && row.box.left > margin + tolerance) quoteLeft = row.box.left
+    else if (row.box.left < quoteLeft - tolerance) quoteLeft = Infinity
+    return quoteLeft === Infinity
+  })
+}
+
+function getMessageRuns(rows: readonly TextRow[], page: Page): TextRun[] {
+  const rightLimit = Math.max(MIN_WRAP_LIMIT * page.width, ...rows.map(({ box }) => box.right))
+  return removeBankDetails(
+    getRuns(rows, { rightLimit, blockPitch: MIN_BUBBLE_PITCH * getTextHeight(rows) }),
+  )
+}
+
+/** Returns the two sides of a WhatsApp or Instagram screenshot, or undefined for any other page. */
+export function detectChat(page: Page): ChatLayout | undefined {
+  const { title, hasPresence, body } = splitTitleBar(page)
+  const composer = groupRows(body).find((row) => COMPOSER_TEXT.test(foldText(getRowText(row))))
+  const lines = body.filter(({ box }) => box.bottom < (composer?.box.top ?? Infinity))
+  const hasTimestamps = lines.filter(hasTimestamp).length > (hasPresence || composer ? 0 : 1)
+  const messageLines = hasTimestamps
+    ? lines.map(removeTimestamp).filter(({ text }) => text !== "")
+    : lines
+  const [incomingRows, otherRows] = splitSides(groupRows(messageLines), page)
+  const outgoingRows = otherRows.filter((row) => isOutgoingBubble(row, page))
+  const hasOutgoingBubbles =
+    outgoingRows.length > 0 &&
+    incomingRows.length > 0 &&
+    !incomingRows.some((row) => isColored(row, page))
+  const signals = [
+    hasPresence,
+    composer,
+    hasTimestamps,
+    hasOutgoingBubbles,
+    areInBubbles(incomingRows, page),
+  ]
+  if (signals.filter(Boolean).length < MIN_SIGNAL_COUNT) return undefined
+  return {
+    title,
+    incoming: getMessageRuns(removeQuotes(incomingRows), page),
+    outgoing: getMessageRuns(outgoingRows, page),
+  }
+}
