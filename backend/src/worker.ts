@@ -2,7 +2,7 @@ import { loadWorkerConfig } from "./config.ts"
 import { createStorageDependencies } from "./createDependencies.ts"
 import { assertDatabaseMigrated } from "./db/migrate.ts"
 import { createExtractionEngine, mergeExtractions } from "./extraction/index.ts"
-import { startJobRunner } from "./jobs/startJobRunner.ts"
+import { startJobRunner } from "./jobs/jobRunner.ts"
 import { runMain } from "./lib/operatorError.ts"
 import { waitForShutdownSignal } from "./lib/shutdown.ts"
 
@@ -12,11 +12,10 @@ await runMain(async () => {
   const storage = createStorageDependencies(config)
   const engine = await createExtractionEngine({ threadCount: config.EXTRACTION_THREAD_COUNT })
   const extractImage = engine.extractImage.bind(engine)
-  const runner = await startJobRunner({ ...storage, extractImage, mergeExtractions })
+  const runner = startJobRunner({ ...storage, extractImage, mergeExtractions })
   storage.logger.info("Worker started")
 
-  const signal = await Promise.race([waitForShutdownSignal(), runner.promise])
-  if (!signal) throw new Error("The job runner stopped without a shutdown signal.")
+  const signal = await waitForShutdownSignal()
   storage.logger.info({ signal }, "Worker stopping")
   await runner.stop()
   await storage.database.$client.end()

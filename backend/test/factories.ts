@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto"
 import { addMonths } from "date-fns"
 import sharp from "sharp"
+import { runTransaction } from "../src/db/database.ts"
 import { users } from "../src/db/schema/users.ts"
 import type { AppDependencies } from "../src/dependencies.ts"
+import { PRODUCT_IDS } from "../src/domain/plans.ts"
 import type { ExtractedCell, ExtractedTable } from "../src/extraction/types.ts"
 import type { Session } from "../src/schemas/account.schemas.ts"
 import { hashPassword } from "../src/services/accounts/passwords.ts"
 import { startSession } from "../src/services/accounts/sessions.ts"
-import { runTransaction } from "../src/db/database.ts"
+import type { VerifiedPurchase } from "../src/services/plans/receiptVerifier.ts"
 import { chargeScans } from "../src/services/plans/scanQuota.ts"
 
 export type AccountOptions = Partial<typeof users.$inferInsert> & {
@@ -52,5 +54,16 @@ export function createExtractedTable(
   return {
     columns: columns.map(createExtractedCell),
     rows: rows.map((row) => row.map(createExtractedCell)),
+  }
+}
+
+export function createPurchase(overrides?: Partial<VerifiedPurchase>): VerifiedPurchase {
+  const purchasedAt = new Date()
+  return {
+    transactionId: randomUUID(),
+    productId: PRODUCT_IDS.pro,
+    purchasedAt,
+    expiresAt: addMonths(purchasedAt, 1),
+    ...overrides,
   }
 }

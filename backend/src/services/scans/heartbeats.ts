@@ -31,7 +31,7 @@ export async function withHeartbeat<Result>(
 /** Requeues the jobs of dead workers, which graphile-worker alone keeps locked for four hours. */
 export async function recoverStalledExtractions(
   database: Database,
-  timeoutSeconds = HEARTBEAT_TIMEOUT_SECONDS,
+  { timeoutSeconds = HEARTBEAT_TIMEOUT_SECONDS } = {},
 ): Promise<void> {
   const cutoff = sql`now() - make_interval(secs => ${timeoutSeconds})`
   const liveImages = await database

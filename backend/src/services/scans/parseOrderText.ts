@@ -1,5 +1,5 @@
 import type { AppDependencies } from "../../dependencies.ts"
-import { ExtractionError } from "../../extraction/extractionError.ts"
+import { ExtractionError } from "../../extraction/index.ts"
 import { ApiError } from "../../lib/apiError.ts"
 import type { ScanResult } from "../../schemas/extraction.schemas.ts"
 import { toScanResult } from "./scanResult.ts"

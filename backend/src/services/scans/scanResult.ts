@@ -1,4 +1,4 @@
-import type { ExtractedCell, ExtractedTable } from "../../extraction/types.ts"
+import type { ExtractedCell, ExtractedTable } from "../../extraction/index.ts"
 import type { CellDetail, ScanResult } from "../../schemas/extraction.schemas.ts"
 
 const EMPTY_CELL: ExtractedCell = { text: "", confidence: 1, isFlagged: false, alternatives: [] }

@@ -4,8 +4,7 @@ import type { Executor } from "../../db/database.ts"
 import { scanImages, scans } from "../../db/schema/scans.ts"
 import type { UserRecord } from "../../db/schema/users.ts"
 import type { AppDependencies } from "../../dependencies.ts"
-import { ExtractionError } from "../../extraction/extractionError.ts"
-import type { SanitizedImage } from "../../extraction/image/sanitizeImage.ts"
+import { ExtractionError, type SanitizedImage } from "../../extraction/index.ts"
 import { ApiError } from "../../lib/apiError.ts"
 import type { CreateScanBody, Scan } from "../../schemas/scans.schemas.ts"
 import { getEffectivePlan } from "../plans/effectivePlan.ts"
@@ -67,17 +66,15 @@ function storeScan(
   return withLockedUser(database, userId, async (transaction) => {
     if (await resumeUpload(transaction, scan)) return
     await transaction.insert(scans).values(scan)
-    await transaction
-      .insert(scanImages)
-      .values(
-        images.map(({ contentType, width, height }, index) => ({
-          scanId,
-          index,
-          contentType,
-          width,
-          height,
-        })),
-      )
+    await transaction.insert(scanImages).values(
+      images.map(({ contentType, width, height }, index) => ({
+        scanId,
+        index,
+        contentType,
+        width,
+        height,
+      })),
+    )
     const files = images.map(({ data }) => data)
     await mediaStore.writeImages({ userId, scanId }, files).catch((cause: unknown) => {
       throw new ApiError("storage_unavailable", "images could not be stored.", undefined, { cause })
