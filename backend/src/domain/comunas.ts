@@ -4,7 +4,7 @@ import { foldText } from "./text.ts"
 
 export { COMUNA_NAMES }
 
-const ABBREVIATIONS = new Map([
+export const ABBREVIATIONS = new Map([
   ["bdo", "bernardo"],
   ["est", "estacion"],
   ["fco", "francisco"],

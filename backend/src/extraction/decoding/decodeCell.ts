@@ -1,26 +1,55 @@
-import { createCell } from "../cell.ts"
+import { uniq } from "es-toolkit"
+import { createCell, flagCell } from "../cell.ts"
+import { assessReadings } from "../confidence/assessReadings.ts"
 import { getUnionBox } from "../geometry.ts"
 import type { ExtractedCell, FieldKind, Page, TextLine } from "../types.ts"
+import { formatValue } from "./formatValue.ts"
+import { createLattice, isRecognizedLine, type RecognizedLine } from "./lattice.ts"
+import { findReadings } from "./readings.ts"
 
-const FLAG_THRESHOLD = 0.7
+const MAX_ALTERNATIVE_COUNT = 3
 
-/** Reads `spans`, joined by spaces, as one value of `kind`. `page` is null for pasted text. */
+export interface DecodeOptions {
+  /** Readings of other cells that this one may repeat. */
+  expectedTexts?: readonly string[]
+}
+
+function readCell(spans: RecognizedLine[], kind: FieldKind, options: DecodeOptions): ExtractedCell {
+  const readings = findReadings(createLattice(spans), kind, options.expectedTexts)
+  const { best, alternatives, confidence, flagReason } = assessReadings(readings, kind)
+  return {
+    text: best.getText(),
+    confidence,
+    isFlagged: flagReason !== undefined,
+    ...(flagReason && { flagReason }),
+    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map((reading) => reading.getText()),
+  }
+}
+
+function formatCell(cell: ExtractedCell, kind: FieldKind): ExtractedCell {
+  const { text, flagReason } = formatValue(cell.text, kind)
+  const alternatives = cell.alternatives
+    .map((alternative) => formatValue(alternative, kind))
+    .filter((value) => !value.flagReason && value.text !== "" && value.text !== text)
+  const formatted = { ...cell, text, alternatives: uniq(alternatives.map((value) => value.text)) }
+  return flagReason ? flagCell({ ...formatted, flagReason }, flagReason) : formatted
+}
+
+/**
+ * Reads `spans`, joined by spaces, as one value of `kind`. A valid phone, RUT or district is given
+ * in its canonical form; anything else as written. `page` is null for pasted text.
+ */
 export function decodeCell(
   spans: readonly TextLine[],
   kind: FieldKind,
   page: Pick<Page, "getSourceBox"> | null,
+  options: DecodeOptions = {},
 ): ExtractedCell {
   const visibleSpans = spans.filter((span) => span.text !== "")
   if (visibleSpans.length === 0) return createCell()
-  const characters = visibleSpans.flatMap((span) => span.characters)
-  const confidence = Math.min(...characters.map((character) => character.probability))
-  const isFlagged = confidence < FLAG_THRESHOLD
-  return {
-    text: visibleSpans.map((span) => span.text).join(" "),
-    confidence,
-    isFlagged,
-    ...(isFlagged && { flagReason: kind === "phone" ? "unclearDigit" : "unclearText" }),
-    alternatives: [],
-    ...(page && { source: page.getSourceBox(getUnionBox(visibleSpans.map((span) => span.box))) }),
-  }
+  const source = page?.getSourceBox(getUnionBox(visibleSpans.map((span) => span.box)))
+  const cell = visibleSpans.every(isRecognizedLine)
+    ? readCell(visibleSpans, kind, options)
+    : createCell(visibleSpans.map((span) => span.text).join(" "))
+  return { ...formatCell(cell, kind), ...(source && { source }) }
 }

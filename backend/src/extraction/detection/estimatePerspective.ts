@@ -44,7 +44,8 @@ function fitColumns(survey: Survey, extent: Box, rowSlope: number): LineFamily {
     const rulings = fitPoints(edges, EDGE_TOLERANCE)
     if (rulings.contrast >= MIN_RULING_CONTRAST) return rulings
   }
-  if (survey.cores.length >= MIN_ALIGNED_CORE_COUNT) {
+  // Exactly level rows mean a screenshot, whose ragged text may align by chance.
+  if (rowSlope !== 0 && survey.cores.length >= MIN_ALIGNED_CORE_COUNT) {
     const lineEnds = survey.cores.flatMap(({ box, center }) =>
       [box.left, box.right].map((x) => ({ x, y: center.y + rowSlope * (x - center.x) })),
     )

@@ -1,10 +1,11 @@
 import { sumBy } from "es-toolkit"
+import { decodeGreedily } from "../decoding/ctc.ts"
+import { sliceFrames } from "../decoding/lattice.ts"
 import type { TextRegion } from "../detection/findTextRegions.ts"
 import { getCenterX, getHeight, getWidth } from "../geometry.ts"
 import type { Bitmap } from "../image/bitmap.ts"
 import type { Recognizer } from "../inference/models.ts"
 import { getMean } from "../statistics.ts"
-import { decodeGreedily } from "./characters.ts"
 import { cropLine, type CropSource } from "./cropLine.ts"
 
 const SAMPLE_COUNT = 4
@@ -20,7 +21,9 @@ function shortenRegion({ box, slope }: TextRegion): TextRegion {
 
 async function getCharacterProbabilities(crops: Bitmap[], recognize: Recognizer) {
   const outputs = await Promise.all(crops.map(recognize))
-  return outputs.flatMap(decodeGreedily).map((emission) => emission.probability)
+  return outputs
+    .flatMap((output) => decodeGreedily(sliceFrames(output)))
+    .map((emission) => emission.probability)
 }
 
 /** Whether the widest lines are more legible after a half turn. */

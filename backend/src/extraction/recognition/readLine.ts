@@ -1,9 +1,12 @@
+import { decodeGreedily } from "../decoding/ctc.ts"
+import { sliceFrames } from "../decoding/lattice.ts"
+import { decodeLine } from "../decoding/decodeLine.ts"
 import type { TextRegion } from "../detection/findTextRegions.ts"
 import { getHeight, getWidth, padBox } from "../geometry.ts"
 import type { Recognizer } from "../inference/models.ts"
 import { createLineFromText, replaceCharacters } from "../textLine.ts"
 import type { TextLine } from "../types.ts"
-import { decodeGreedily, locateCharacters } from "./characters.ts"
+import { locateCharacters } from "./locateCharacters.ts"
 import { cropLine, type CropSource } from "./cropLine.ts"
 
 /** Margins around the ink, in line heights. */
@@ -22,6 +25,7 @@ export async function readLine(
   const output = await recognize(cropLine(source, { ...region, box }, 1))
   const frames = { ...output, originX: box.left, frameWidth: getWidth(box) / output.frameCount }
   const layout = { ...region.box, height, frameStart: 0, frameEnd: frames.frameCount }
-  const characters = locateCharacters(decodeGreedily(frames), frames, layout)
-  return replaceCharacters({ ...region, text: "", characters: [], frames }, characters)
+  const characters = locateCharacters(decodeGreedily(sliceFrames(frames)), frames, layout)
+  const line = replaceCharacters({ ...region, text: "", characters: [], frames }, characters)
+  return decodeLine(line, "text")
 }

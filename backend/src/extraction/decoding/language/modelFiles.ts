@@ -1,0 +1,39 @@
+import { readFileSync } from "node:fs"
+import { join } from "node:path"
+import { memoize, once } from "es-toolkit"
+import { MODEL_DIRECTORY } from "../../modelDirectory.ts"
+import { createPhraseCursor } from "./phraseModel.ts"
+import { COST_SCALE } from "./spellingModel.ts"
+
+export const LANGUAGE_MODEL_DIRECTORY = join(MODEL_DIRECTORY, "language")
+
+export const PHRASE_SOURCES = [
+  "spanish",
+  "english",
+  "givenNames",
+  "surnames",
+  "streets",
+  "districts",
+  "products",
+  "remarks",
+  "addressTerms",
+  "tableTerms",
+  "emailDomains",
+] as const
+
+export type PhraseSource = (typeof PHRASE_SOURCES)[number]
+
+export const loadPhraseCursor = memoize((source: PhraseSource) => {
+  const text = readFileSync(join(LANGUAGE_MODEL_DIRECTORY, `${source}.tsv`), "utf8")
+  const rows = text
+    .trim()
+    .split("\n")
+    .map((line) => line.split("\t"))
+  return createPhraseCursor(
+    rows.map(([phrase, cost]) => [phrase, Math.exp(-Number(cost) / COST_SCALE)]),
+  )
+})
+
+export const loadSpellingCosts = once(() =>
+  readFileSync(join(LANGUAGE_MODEL_DIRECTORY, "spelling.bin")),
+)

@@ -1,0 +1,46 @@
+import type { Emission } from "../decoding/ctc.ts"
+import type { LineCharacter, LineFrames } from "../types.ts"
+
+/** Where the frames [frameStart, frameEnd) of a line lie on the page. */
+interface FrameLayout {
+  frameStart: number
+  frameEnd: number
+  /** The ink's horizontal extent and height. */
+  left: number
+  right: number
+  height: number
+}
+
+/** In line heights: how far a glyph may reach on either side of the frames that emit it. */
+const MAX_GLYPH_REACH = 0.3
+
+/** Divides the frames and the width of a line among `emissions`, counted from its first frame. */
+export function locateCharacters(
+  emissions: readonly Emission[],
+  { originX, frameWidth }: LineFrames,
+  layout: FrameLayout,
+): LineCharacter[] {
+  const reach = MAX_GLYPH_REACH * layout.height
+  const getX = (frame: number) => originX + (layout.frameStart + frame) * frameWidth
+  const getBoundary = (index: number) => {
+    if (index === 0) return 0
+    if (index === emissions.length) return layout.frameEnd - layout.frameStart
+    const [previous, next] = [emissions[index - 1], emissions[index]]
+    // A word keeps all the frames up to a space, where a faint character may hide.
+    if (previous.text === " ") return previous.frameEnd
+    if (next.text === " ") return next.frameStart
+    return (previous.frameEnd + next.frameStart) / 2
+  }
+  return emissions.map(({ text, probability, frameStart, frameEnd }, index) => {
+    const [start, end] = [getBoundary(index), getBoundary(index + 1)]
+    const [coreLeft, coreRight] = [getX(frameStart), getX(frameEnd)]
+    return {
+      text,
+      left: Math.min(coreLeft, Math.max(getX(start), coreLeft - reach, layout.left)),
+      right: Math.max(coreRight, Math.min(getX(end), coreRight + reach, layout.right)),
+      frameStart: layout.frameStart + Math.round(start),
+      frameEnd: layout.frameStart + Math.round(end),
+      probability,
+    }
+  })
+}
