@@ -8,6 +8,8 @@ interface ListRowProps extends Omit<PressableProps, "children"> {
   title: string
   titleColor?: ColorName
   subtitle?: string
+  /** Sits under the subtitle. */
+  footer?: ReactNode
   leading?: ReactNode
   /** Defaults to a chevron. Must not be a control: a nested one is hidden from screen readers. */
   trailing?: ReactNode
@@ -17,6 +19,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  footer,
   leading,
   trailing = <Icon name="chevron-right" color="textMuted" />,
   className = "",
@@ -38,6 +41,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {footer}
       </View>
       {trailing}
     </Pressable>

@@ -4,7 +4,7 @@ import { convertAxiosError } from "./apiError"
 
 export type ApiSchemas = components["schemas"]
 
-const REQUEST_TIMEOUT_MS = 15_000
+export const REQUEST_TIMEOUT_MS = 15_000
 
 interface ApiSession {
   token: string

@@ -36,7 +36,7 @@ export const ERROR_STATUSES = {
 
   // Tables
   table_deleted: 410,
-  table_too_large: 413,
+  too_many_versions: 409,
 
   // Forms
   form_not_accepting: 403,

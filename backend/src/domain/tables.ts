@@ -63,6 +63,8 @@ export interface Row {
   /** The ids of the columns whose cell is flagged. */
   lowConfidence: string[]
   details?: Record<string, CellDetails>
+  /** Set when the seller chose to keep the row apart from its possible duplicates. */
+  isKeptDuplicate?: boolean
 }
 
 export interface Table {
@@ -77,4 +79,6 @@ export interface Table {
   savedAt: string | null
   /** ISO 8601. */
   updatedAt: string
+  /** On the phone only: the saved versions that this content derives from. Saving replaces them. */
+  baseVersionIds?: string[]
 }

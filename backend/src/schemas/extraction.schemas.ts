@@ -3,7 +3,7 @@ import { MAX_PASTED_TEXT_LENGTH } from "../domain/limits.ts"
 import { FLAG_REASONS } from "../extraction/types.ts"
 import { errorCodeSchema, textSchema } from "./common.schemas.ts"
 
-const sourceBoxSchema = z
+export const sourceBoxSchema = z
   .object({
     imageIndex: z.int(),
     x: z.number(),

@@ -32,7 +32,7 @@ export const errors = {
   storage_unavailable: "We couldn't store the images. Try again shortly.",
   extraction_timeout: "Reading is taking longer than usual.",
   table_deleted: "This table was deleted on another device.",
-  table_too_large: "This table is too large to sync.",
+  too_many_versions: "This table has too many versions. Discard one first.",
   form_not_accepting: "This form is not accepting responses.",
   submission_too_soon: "Wait a moment before sending again.",
 }

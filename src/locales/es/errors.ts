@@ -33,7 +33,7 @@ export const errors: typeof english = {
   storage_unavailable: "No pudimos guardar las imágenes. Inténtalo en un rato.",
   extraction_timeout: "La lectura está tardando más de lo normal.",
   table_deleted: "Esta tabla se eliminó en otro dispositivo.",
-  table_too_large: "Esta tabla es demasiado grande para sincronizarla.",
+  too_many_versions: "Esta tabla tiene demasiadas versiones. Descarta una primero.",
   form_not_accepting: "Este formulario no está recibiendo respuestas.",
   submission_too_soon: "Espera un momento antes de enviar de nuevo.",
 }

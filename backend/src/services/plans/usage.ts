@@ -2,13 +2,15 @@ import type { Database } from "../../db/database.ts"
 import type { UserRecord } from "../../db/schema/users.ts"
 import { PLAN_LIMITS } from "../../domain/plans.ts"
 import type { Usage } from "../../schemas/usage.schemas.ts"
+import { countActiveForms } from "../forms/activeForms.ts"
+import { countSavedTables } from "../tables/tableQueries.ts"
 import { serializePlan } from "./effectivePlan.ts"
 import { getScanMeter, getScanPeriod } from "./scanQuota.ts"
 
 export async function measureUsage(database: Database, user: UserRecord): Promise<Usage> {
   const { plan, planExpiresAt } = serializePlan(user)
-  const activeFormCount = 0
-  const savedTableCount = 0
+  const activeFormCount = await countActiveForms(database, user.id)
+  const savedTableCount = await countSavedTables(database, user.id)
   return {
     plan,
     planExpiresAt,

@@ -1,0 +1,62 @@
+import type * as english from "../en/history"
+
+export const history: typeof english.history = {
+  title: "Historial",
+  segments: { tables: "Tablas", customers: "Clientes" },
+  search: "Título, cliente o producto",
+  allSources: "Todas",
+  sources: { orders: "Pedidos", free: "Tabla libre", form: "Formulario" },
+  previousWeek: "Últimos 7 días",
+  flaggedCount: "{{count}} por revisar",
+  signedOutTitle: "Inicia sesión para ver tus tablas y clientes.",
+  emptyTitle: "Aún no tienes tablas guardadas",
+  emptyMessage: "Cada tabla que guardes aparece aquí y se abre sin conexión.",
+  scanOrders: "Escanear pedidos",
+  noResultsTitle: "Ninguna tabla coincide",
+  noResultsMessage: "Prueba con otras palabras o busca en todas.",
+  clearFilters: "Quitar filtros",
+  tableActions: "Acciones de {{title}}",
+  open: "Abrir",
+  deleteTitle: "¿Eliminar “{{title}}”?",
+  deleteMessage: "Se borrará de todos tus dispositivos, con sus fotos. No se puede deshacer.",
+  deleted: "Tabla eliminada",
+}
+
+export const sync: typeof english.sync = {
+  pending: "Por sincronizar",
+  refused: "Solo en este teléfono",
+  versionCount: "{{count}} versiones",
+  failed: "No pudimos sincronizar",
+  pendingNotice: "Guardada en tu teléfono · por sincronizar",
+  upgrade: "Mejorar",
+  refusedToast: "No pudimos sincronizar “{{title}}”. Quedó guardada en este teléfono.",
+  deletionOverridden: "Conservamos “{{title}}” porque cambió en otro dispositivo.",
+  refusals: {
+    limitReached: "Guardada solo en este teléfono: tu plan está lleno.",
+    deleted: "Se eliminó en otro dispositivo. Tus cambios están solo aquí.",
+    tooLarge:
+      "Guardada solo en este teléfono: es muy grande para sincronizar. Elimina algunas filas.",
+    tooManyVersions: "Guardada solo en este teléfono. Descarta otra versión para sincronizarla.",
+    invalid:
+      "Guardada solo en este teléfono: no pudimos sincronizarla. Descárgala para tener una copia.",
+  },
+  keepAsNew: "Conservar",
+  keptAsNew: "Quedó como una tabla nueva",
+  conflict: {
+    notice: "También cambió en otro dispositivo",
+    compare: "Comparar",
+    title: "Dos versiones de esta tabla",
+    hint: "Se usa la última que se guardó. Te conservamos la otra.",
+    current: "En uso",
+    other: "Otra versión",
+    identical: "Ambas versiones tienen el mismo texto",
+    hiddenCount: "y {{count}} más",
+    missing: "No está",
+    empty: "Vacío",
+    discard: "Descartar otra",
+    discardTitle: "¿Descartar la otra versión?",
+    discardMessage: "La versión en uso queda igual. No se puede deshacer.",
+    restore: "Restaurar otra",
+    restored: "Versión restaurada. Guarda para conservarla.",
+  },
+}
