@@ -5,6 +5,7 @@ import { handleErrors, rejectUnknownRoute } from "./middleware/handleErrors.ts"
 import { logRequests } from "./middleware/logRequests.ts"
 import { createRouter } from "./routes/createRouter.ts"
 import { apiRoutes } from "./routes/index.ts"
+import { createPublicFormRouter } from "./routes/publicForm.routes.ts"
 
 export function createApp(dependencies: AppDependencies): Express {
   const { config, logger } = dependencies
@@ -15,6 +16,7 @@ export function createApp(dependencies: AppDependencies): Express {
   // upgrade-insecure-requests would break the public form wherever it is served over plain HTTP.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }))
   app.use(createRouter(apiRoutes, dependencies))
+  app.use("/f", createPublicFormRouter(dependencies))
   app.use(rejectUnknownRoute)
   app.use(handleErrors(logger))
   return app

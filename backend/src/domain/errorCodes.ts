@@ -37,10 +37,6 @@ export const ERROR_STATUSES = {
   // Tables
   table_deleted: 410,
   too_many_versions: 409,
-
-  // Forms
-  form_not_accepting: 403,
-  submission_too_soon: 429,
 } as const
 
 export type ErrorCode = keyof typeof ERROR_STATUSES

@@ -33,6 +33,4 @@ export const errors = {
   extraction_timeout: "Reading is taking longer than usual.",
   table_deleted: "This table was deleted on another device.",
   too_many_versions: "This table has too many versions. Discard one first.",
-  form_not_accepting: "This form is not accepting responses.",
-  submission_too_soon: "Wait a moment before sending again.",
 }

@@ -34,6 +34,4 @@ export const errors: typeof english = {
   extraction_timeout: "La lectura está tardando más de lo normal.",
   table_deleted: "Esta tabla se eliminó en otro dispositivo.",
   too_many_versions: "Esta tabla tiene demasiadas versiones. Descarta una primero.",
-  form_not_accepting: "Este formulario no está recibiendo respuestas.",
-  submission_too_soon: "Espera un momento antes de enviar de nuevo.",
 }

@@ -3,6 +3,7 @@ import { runTransaction, type Database, type Transaction } from "../../db/databa
 import { purchases } from "../../db/schema/purchases.ts"
 import { users, type UserRecord } from "../../db/schema/users.ts"
 import { findPlanByProductId, PLANS, type Plan } from "../../domain/plans.ts"
+import { pauseExcessForms } from "../forms/activeForms.ts"
 import { getEffectivePlan } from "./effectivePlan.ts"
 import { lockUser } from "./lockedUser.ts"
 
@@ -32,6 +33,7 @@ export async function applyPlanGrant(
     })
     .where(eq(users.id, user.id))
     .returning()
+  await pauseExcessForms(transaction, user.id, plan)
   return updatedUser
 }
 
