@@ -1,3 +1,4 @@
+import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { Icon, type IconName } from "./Icon"
 import { Sheet } from "./Sheet"
@@ -15,16 +16,19 @@ interface ActionSheetProps {
   subtitle?: string
   actions: SheetAction[]
   onClose: () => void
+  /** Shown above the actions. */
+  children?: ReactNode
 }
 
 /** A menu. Choosing an action calls `onClose`, then the action. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps) {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <View>
-        {actions.map(({ icon, label, onPress, isDestructive }) => (
+        {actions.map(({ icon, label, onPress, isDestructive }, index) => (
           <Pressable
-            key={label}
+            key={index}
             role="button"
             onPress={() => {
               sheetProps.onClose()

@@ -1,7 +1,14 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { useEffect } from "react"
+import { PasswordScreen } from "@/screens/account/PasswordScreen"
 import { CodeEntryScreen } from "@/screens/auth/CodeEntryScreen"
 import { WelcomeScreen } from "@/screens/auth/WelcomeScreen"
+import { CaptureScreen } from "@/screens/capture/CaptureScreen"
+import { CropScreen } from "@/screens/capture/CropScreen"
+import { PasteOrderScreen } from "@/screens/capture/PasteOrderScreen"
+import { PreviewScreen } from "@/screens/capture/PreviewScreen"
+import { EditorScreen } from "@/screens/editor/EditorScreen"
+import { PhotoViewerScreen } from "@/screens/editor/photo/PhotoViewerScreen"
 import { useUser } from "@/store/sessionStore"
 import { HomeTabs } from "./HomeTabs"
 import { navigationRef } from "./navigationRef"
@@ -31,7 +38,16 @@ export function RootNavigator() {
     >
       <Stack.Screen name="Home" component={HomeTabs} />
       {isSignedIn ? (
-        <>{/* signed-in screens */}</>
+        <>
+          <Stack.Screen name="Capture" component={CaptureScreen} />
+          <Stack.Screen name="Crop" component={CropScreen} />
+          <Stack.Screen name="PasteOrder" component={PasteOrderScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Password" component={PasswordScreen} />
+
+          <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        </>
       ) : (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,3 +1,4 @@
+import type { CellSource } from "@domain/tables"
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ScanMode } from "@/services/extractor"
@@ -17,8 +18,9 @@ export type StackParams = {
   Capture: { mode: ScanMode; targetTableId?: string }
   PasteOrder: { targetTableId?: string }
   Crop: { mode: ScanMode; imageIndex: number }
-  Preview: { tableId: string }
+  Preview: { tableId: string; unclearHeaders: string[] }
   Editor: { tableId: string; rowId?: string }
+  PhotoViewer: { source: CellSource }
   Password: undefined
 }
 

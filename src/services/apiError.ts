@@ -1,6 +1,7 @@
 import { ERROR_CODES, type ErrorCode } from "@domain/errorCodes"
 import { AxiosError, isCancel } from "axios"
 import { t } from "i18next"
+import { TableLimitError } from "@/lib/tableLimits"
 
 /** Codes for a request that received no reply. */
 const TRANSPORT_ERROR_CODES = ["network_error", "timeout", "request_cancelled"] as const
@@ -42,5 +43,8 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
 
 /** Returns the sentence that the seller sees for `error`. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof TableLimitError) {
+    return t(`tableLimits.${error.limit}`, { maximum: error.maximum })
+  }
   return t(error instanceof ApiError ? `errors.${error.code}` : "errors.unknown")
 }

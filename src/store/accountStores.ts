@@ -1,6 +1,15 @@
 import type { AccountStore } from "./accountStore"
+import { captureAccountStore } from "./captureStore"
+import { receiptAccountStore } from "./receiptStore"
+import { draftStore } from "./draftStore"
 import { tableIndexStore } from "./tableIndexStore"
 import { tableStore } from "./tableStore"
 
 /** Opened at sign-in and closed at sign-out. */
-export const accountStores: AccountStore[] = [tableStore, tableIndexStore]
+export const accountStores: AccountStore[] = [
+  captureAccountStore,
+  receiptAccountStore,
+  draftStore,
+  tableStore,
+  tableIndexStore,
+]

@@ -1,0 +1,29 @@
+import { FlashList } from "@shopify/flash-list"
+import { View } from "react-native"
+import { getRowKey, type DataGridProps } from "@/components/grid/DataGrid"
+import { useScrollToRow } from "@/components/grid/useScrollToRow"
+import { RowCard } from "./RowCard"
+import { LIST_PROPS, type ViewProps } from "./viewProps"
+
+type CardsViewProps = ViewProps & Pick<DataGridProps, "rowNumbers" | "focus" | "footer">
+
+export function CardsView({ table, rows, commands, rowNumbers, focus, footer }: CardsViewProps) {
+  const scrollProps = useScrollToRow(rows, focus)
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      {...scrollProps}
+      data={rows}
+      keyExtractor={getRowKey}
+      ListFooterComponent={<View className="-mx-4">{footer}</View>}
+      renderItem={({ item: row, index }) => (
+        <RowCard
+          row={row}
+          rowNumber={rowNumbers?.get(row.id) ?? index + 1}
+          columns={table.columns}
+          commands={commands}
+        />
+      )}
+    />
+  )
+}
