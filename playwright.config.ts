@@ -1,6 +1,12 @@
 import { defineConfig } from "@playwright/test"
-import which from "which"
-import { API_PORT, API_URL, APP_PORT, APP_URL, getDatabaseUrl } from "./e2e/support/environment"
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  findChromium,
+  getDatabaseUrl,
+} from "./e2e/support/environment"
 
 const REGULAR_PHONE = { width: 390, height: 844 }
 const SMALL_PHONE = { width: 320, height: 568 }
@@ -31,7 +37,7 @@ export default defineConfig({
     timezoneId: "America/Santiago",
     contextOptions: { reducedMotion: "reduce" },
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },

@@ -1,3 +1,5 @@
+import which from "which"
+
 export const APP_PORT = 8181
 export const API_PORT = process.env.E2E_API_PORT ?? "4100"
 export const APP_URL = `http://localhost:${APP_PORT}`
@@ -9,4 +11,8 @@ export function getDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL)
   url.pathname += "_e2e"
   return url.href
+}
+
+export function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? which.sync("chromium")
 }
