@@ -6,4 +6,6 @@ export interface AccountStore {
   open(storage: RecordStorage): Promise<void>
   /** Finishes pending writes, stops background work and empties memory. Records stay stored. */
   close(): Promise<void>
+  /** Removes what a deleted account keeps outside its `RecordStorage`. Runs before `close`. */
+  erase?(): Promise<void>
 }

@@ -2,7 +2,7 @@ import { jwtDecode } from "jwt-decode"
 import { create } from "zustand"
 import type { Session, User } from "@/services/accounts"
 import { getAdapters } from "@/services/adapters/registry"
-import { setApiSession } from "@/services/apiClient"
+import { setApiSession, type ApiSchemas } from "@/services/apiClient"
 import { queryClient } from "@/services/queryClient"
 import { getAccountStorage, getDeviceStorage } from "@/services/recordStorage"
 import { accountStores } from "./accountStores"
@@ -22,13 +22,20 @@ export function useUser(): User | null {
   return useSessionStore((state) => state.user)
 }
 
-async function openSession({ token, user }: Session): Promise<void> {
-  setApiSession({ token, onUnauthorized: () => void opening.then(() => closeSession(user.email)) })
-  const opening = openAccount(user)
-  await opening
+let lastTransition: Promise<unknown> = Promise.resolve()
+
+/** Runs opening and closing one at a time: a 401 can arrive while the stores are still loading. */
+function enqueueTransition(transition: () => Promise<void>): Promise<void> {
+  const result = lastTransition.then(transition)
+  lastTransition = Promise.allSettled([result])
+  return result
 }
 
-async function openAccount(user: User): Promise<void> {
+async function openSession({ token, user }: Session): Promise<void> {
+  setApiSession({
+    token,
+    onUnauthorized: () => enqueueTransition(() => expireSession({ token, user })),
+  })
   const isAlreadyOpen = useSessionStore.getState().user?.id === user.id
   if (!isAlreadyOpen) {
     await Promise.all(accountStores.map((store) => store.open(getAccountStorage(user.id))))
@@ -38,12 +45,19 @@ async function openAccount(user: User): Promise<void> {
 
 /** Leaves the account's records on the phone, so drafts and queued saves resume at its next sign-in. */
 async function closeSession(expiredEmail: string | null): Promise<void> {
+  const wasOpen = useSessionStore.getState().user !== null
   setApiSession(null)
   useSessionStore.setState({ user: null, expiredEmail })
   await getAdapters().secureStorage.removeItem(TOKEN_KEY)
   await getDeviceStorage().remove(USER_KEY)
-  await Promise.all(accountStores.map((store) => store.close()))
+  if (wasOpen) await Promise.all(accountStores.map((store) => store.close()))
   queryClient.clear()
+}
+
+/** Does nothing if a password change or a sign-out has replaced `token` since it was refused. */
+async function expireSession({ token, user }: Session): Promise<void> {
+  const currentToken = await getAdapters().secureStorage.getItem(TOKEN_KEY)
+  if (currentToken === token) await closeSession(user.email)
 }
 
 export async function restoreSession(): Promise<void> {
@@ -52,15 +66,27 @@ export async function restoreSession(): Promise<void> {
   // The iOS keychain keeps the token across a reinstall; the user record does not survive one.
   if (!token || !user) return
   const { exp: expirySeconds = Infinity } = jwtDecode(token)
-  if (expirySeconds * 1000 < Date.now()) await closeSession(user.email)
-  else await openSession({ token, user })
+  const hasExpired = expirySeconds * 1000 < Date.now()
+  await enqueueTransition(() =>
+    hasExpired ? closeSession(user.email) : openSession({ token, user }),
+  )
 }
 
-/** Signs in, or replaces the token of the account that is signed in. */
-export async function startSession(session: Session): Promise<void> {
+async function storeSession(session: Session): Promise<void> {
   await getAdapters().secureStorage.setItem(TOKEN_KEY, session.token)
   await getDeviceStorage().write(USER_KEY, session.user)
   await openSession(session)
+}
+
+export function startSession(session: Session): Promise<void> {
+  return enqueueTransition(() => storeSession(session))
+}
+
+/** The server revokes every token of the account and issues a new one. */
+export function setPassword(request: ApiSchemas["SetPasswordRequest"]): Promise<void> {
+  return enqueueTransition(async () =>
+    storeSession(await getAdapters().accounts.setPassword(request)),
+  )
 }
 
 export async function updateUser(user: User): Promise<void> {
@@ -74,12 +100,13 @@ export async function signOut(): Promise<void> {
   getAdapters()
     .accounts.signOut()
     .catch(() => undefined)
-  await closeSession(null)
+  await enqueueTransition(() => closeSession(null))
 }
 
 export async function deleteAccount(userId: string): Promise<void> {
   await getAdapters().accounts.deleteAccount()
-  await closeSession(null)
+  await Promise.all(accountStores.map((store) => store.erase?.()))
+  await enqueueTransition(() => closeSession(null))
   const storage = getAccountStorage(userId)
   await Promise.all((await storage.listKeys()).map((key) => storage.remove(key)))
 }

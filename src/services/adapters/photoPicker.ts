@@ -1,8 +1,8 @@
 import * as ImagePicker from "expo-image-picker"
-import type { PhotoPicker } from "./types"
+import type { PhotoPicker, PickedImage } from "./types"
 
-function getUris(result: ImagePicker.ImagePickerResult): string[] {
-  return result.canceled ? [] : result.assets.map((asset) => asset.uri)
+function getImages(result: ImagePicker.ImagePickerResult): PickedImage[] {
+  return result.assets ?? []
 }
 
 export const photoPicker: PhotoPicker = {
@@ -15,9 +15,9 @@ export const photoPicker: PhotoPicker = {
   },
   async pickImages(source, maxCount) {
     if (source === "camera") {
-      return getUris(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }))
+      return getImages(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }))
     }
-    return getUris(
+    return getImages(
       await ImagePicker.launchImageLibraryAsync({
         mediaTypes: "images",
         allowsMultipleSelection: maxCount > 1,
@@ -28,6 +28,6 @@ export const photoPicker: PhotoPicker = {
   },
   async getPendingImages() {
     const result = await ImagePicker.getPendingResultAsync()
-    return result && "assets" in result ? getUris(result) : []
+    return result && "assets" in result ? getImages(result) : []
   },
 }

@@ -37,18 +37,17 @@ export interface Links {
 
 export type PhotoSource = "camera" | "library"
 
-export interface LocalImage {
+export interface PickedImage {
   uri: string
-  width: number
-  height: number
+  mimeType?: string
 }
 
 export interface PhotoPicker {
   requestPermission(source: PhotoSource): Promise<boolean>
-  /** Returns the images' URIs, or none when the seller cancels. */
-  pickImages(source: PhotoSource, maxCount: number): Promise<string[]>
-  /** Returns the URIs that the picker produced after Android killed the app. */
-  getPendingImages(): Promise<string[]>
+  /** Returns no image when the seller cancels. */
+  pickImages(source: PhotoSource, maxCount: number): Promise<PickedImage[]>
+  /** Returns the images that the picker produced after Android killed the app. */
+  getPendingImages(): Promise<PickedImage[]>
 }
 
 /** Image files that outlive the system's cache. They go by name, since iOS moves the app's directory. */
