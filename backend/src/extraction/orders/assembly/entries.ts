@@ -27,7 +27,7 @@ function pairQuantities(segments: readonly Segment[]): Map<number, Segment> {
       !segments[index - 1].isQuestion &&
       !isAtLeast(segment.boundary, "line")
     const isMultiplier = /^x/i.test(segment.spans[0].text)
-    if (canTrail && (!canLead || isMultiplier || !isAtLeast(segment.boundary, next.boundary)))
+    if (canTrail && (!canLead || isMultiplier || isAtLeast(next.boundary, segment.boundary)))
       quantities.set(index - 1, segment)
     else if (canLead) quantities.set(index + 1, segment)
   })

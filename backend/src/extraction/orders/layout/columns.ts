@@ -40,7 +40,7 @@ export function splitColumns(lines: readonly TextLine[]): TextLine[][] | undefin
   const textHeight = getTextHeight(lines)
   const { left, right } = getUnionBox(lines.map(({ box }) => box))
   // Right to left, so that a tie goes to the x next to the right column's aligned edge.
-  const gutter = maxBy(range(right, left, -textHeight / 2), (x) => scoreGutter(lines, x))
+  const gutter = maxBy(range(right, left, -Math.ceil(textHeight / 2)), (x) => scoreGutter(lines, x))
   if (gutter === undefined || scoreGutter(lines, gutter) <= 0) return undefined
   const pieces = lines.flatMap((line) => splitAtGutter(line, gutter, textHeight))
   return partition(

@@ -90,7 +90,10 @@ export function findSegments(runs: readonly TextRun[], source: TextSource): Segm
     const [first] = group
     const groupBoundary = first.role === "marker" ? "block" : first.boundary
     if (isAtLeast(groupBoundary, boundary)) boundary = groupBoundary
-    if (!first.field && !group.some(isSignificantNumber)) continue
+    if (!first.field && !group.some(isSignificantNumber)) {
+      if (!isAtLeast(boundary, "punctuation")) boundary = "punctuation"
+      continue
+    }
     const field = first.field ?? "notes"
     const hasLabel = tokens[first.index - 1]?.role === "cue"
     const isRemark =
