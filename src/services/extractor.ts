@@ -1,8 +1,9 @@
 import { getAdapters } from "./adapters/registry"
 import { apiClient, type ApiSchemas } from "./apiClient"
+import { hasErrorCode } from "./apiError"
 
 const UPLOAD_TIMEOUT_MS = 180_000
-const EXTRACTION_TIMEOUT_MS = 150_000
+const EXTRACTION_TIMEOUT_MS = 70_000
 const PROGRESS_INTERVAL_MS = 700
 
 type Scan = ApiSchemas["Scan"]
@@ -25,6 +26,17 @@ export interface Extractor {
   /** Returns the result if the scan finished, and was charged, before the cancellation. */
   cancelScan(scanId: string): Promise<ScanResult | undefined>
   extractText(text: string): Promise<ScanResult>
+}
+
+/** The server ends a long wait with `extraction_timeout` while the job goes on. */
+async function waitForResult(scanId: string, signal: AbortSignal): Promise<ScanResult> {
+  try {
+    const options = { timeout: EXTRACTION_TIMEOUT_MS, signal }
+    return (await apiClient.post(`/scans/${scanId}/extract`, undefined, options)).data
+  } catch (error) {
+    if (hasErrorCode(error, "extraction_timeout")) return waitForResult(scanId, signal)
+    throw error
+  }
 }
 
 export const serverExtractor: Extractor = {
@@ -52,8 +64,7 @@ export const serverExtractor: Extractor = {
       )
     }, PROGRESS_INTERVAL_MS)
     try {
-      const options = { timeout: EXTRACTION_TIMEOUT_MS, signal }
-      return (await apiClient.post(`/scans/${scanId}/extract`, undefined, options)).data
+      return await waitForResult(scanId, signal)
     } finally {
       clearInterval(intervalId)
       polling.abort()

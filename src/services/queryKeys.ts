@@ -3,3 +3,5 @@ export const queryKeys = {
   usage: ["usage"],
   products: ["products"],
 } as const
+
+export const mutationKeys = { captureImages: ["captureImages"] } as const

@@ -1,0 +1,20 @@
+export const scan = {
+  heading: "What are we scanning?",
+  orders: {
+    title: "Smart Orders",
+    description: "Notebook pages and chat screenshots, one row per order.",
+  },
+  free: { title: "Free Table", description: "Any table, with its own columns" },
+  scanOrders: "Scan orders",
+  scansLeft: "{{remaining}} of {{limit}} scans left",
+  unlimitedScans: "Unlimited scans",
+  usageOffline: "Your scan count shows when you're online",
+  usageFailed: "Scan count unavailable",
+  freeScans: "{{limit}} free scans",
+  unfinished: "Pick up where you left off",
+  unsaved: "Unsaved",
+  waitingImages_one: "{{count}} image waiting",
+  waitingImages_other: "{{count}} images waiting",
+  interrupted: "Scan interrupted",
+  recent: "Recent",
+}
