@@ -9,6 +9,8 @@ import { ErrorBoundary } from "./components/ErrorBoundary"
 import { ToastHost } from "./components/ToastHost"
 import { navigationRef } from "./navigation/navigationRef"
 import { RootNavigator } from "./navigation/RootNavigator"
+import { useAccountRefresh } from "./screens/account/useAccountRefresh"
+import { UpgradeSheetHost } from "./screens/plans/UpgradeSheet"
 import { queryClient } from "./services/queryClient"
 import { ThemeProvider, useTheme } from "./theme/ThemeProvider"
 import { useStartup } from "./useStartup"
@@ -16,11 +18,13 @@ import { useStartup } from "./useStartup"
 function AppContent() {
   const theme = useTheme()
   const isReady = useStartup()
+  useAccountRefresh()
   if (!isReady) return null
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation}>
       <PaperProvider theme={theme.paper}>
         <RootNavigator />
+        <UpgradeSheetHost />
       </PaperProvider>
       <ToastHost />
     </NavigationContainer>

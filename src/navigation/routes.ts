@@ -21,6 +21,7 @@ export type StackParams = {
   Preview: { tableId: string; unclearHeaders: string[] }
   Editor: { tableId: string; rowId?: string }
   PhotoViewer: { source: CellSource }
+  Customer: { customerKey: string }
   Password: undefined
 }
 
