@@ -1,18 +1,23 @@
 import { getCenterX, getCenterY, getHeight, getUnionBox, getWidth } from "../geometry.ts"
 import { getMedian } from "../statistics.ts"
+import { createLineFromText } from "../textLine.ts"
 import type { Box, Page, Point, TextLine } from "../types.ts"
 import { hasFillEdge } from "./raster/fillEdges.ts"
 import { createGrayRaster } from "./raster/grayRaster.ts"
-import { createInkMask } from "./raster/inkMask.ts"
+import { findInkBoxes } from "./raster/inkBoxes.ts"
+import { createInkMask, type InkMask } from "./raster/inkMask.ts"
 import { removePaperPattern } from "./raster/paperPattern.ts"
 import { traceRulings } from "./raster/traceRulings.ts"
-import { findUnreadInk } from "./raster/unreadInk.ts"
+
 import { findWords } from "./raster/words.ts"
 import { fitFlattening } from "./structure/flattening.ts"
-import type { Fragment, Interval, Layout, Ruling } from "./types.ts"
+import type { Fragment, Layout, Ruling } from "./types.ts"
 
 /** A narrow box taller than this many text heights holds lone characters of several rows. */
 const MAX_NARROW_LINE_HEIGHT = 2
+
+/** A line is read again when its ink passes its box by more than this share of its height. */
+const MAX_CLIPPED_INK = 0.22
 
 type Flatten = (point: Point) => Point
 
@@ -20,7 +25,25 @@ export function getTextHeight(lines: readonly TextLine[]): number {
   return getMedian(lines.map(({ box }) => getHeight(box)))
 }
 
-function createFragment(line: TextLine, words: Interval[], flatten: Flatten): Fragment {
+function isClipped(box: Box, inkBox: Box): boolean {
+  const clippedLength = Math.max(
+    box.left - inkBox.left,
+    box.top - inkBox.top,
+    inkBox.right - box.right,
+    inkBox.bottom - box.bottom,
+  )
+  return clippedLength > MAX_CLIPPED_INK * getHeight(box)
+}
+
+function createFragment(
+  detectedLine: TextLine,
+  inkBox: Box,
+  mask: InkMask,
+  flatten: Flatten,
+): Fragment {
+  const needsReading = detectedLine.text === "" || isClipped(detectedLine.box, inkBox)
+  const line = needsReading ? { ...detectedLine, box: inkBox } : detectedLine
+  const words = findWords(line, mask)
   const center = { x: getCenterX(line.box), y: getCenterY(line.box) }
   const flatCenter = flatten(center)
   const [xShift, yShift] = [flatCenter.x - center.x, flatCenter.y - center.y]
@@ -31,7 +54,7 @@ function createFragment(line: TextLine, words: Interval[], flatten: Flatten): Fr
     right: flatWords[flatWords.length - 1].right,
     bottom: line.box.bottom + yShift,
   }
-  return { line, box, words: flatWords, xShift, needsReading: line.text === "", isSpanning: false }
+  return { line, box, words: flatWords, xShift, needsReading, isSpanning: false }
 }
 
 function flattenRuling({ points }: Ruling, flatten: Flatten): Box {
@@ -48,23 +71,25 @@ export function analyzeLayout(page: Page): Layout {
   const textHeight = getTextHeight(page.lines)
   const raster = createGrayRaster(page, textHeight)
   const allRulings = traceRulings(raster)
-  const drawnRulings = removePaperPattern(allRulings, textHeight)
+  const textRegion = getUnionBox(page.lines.map((line) => line.box))
+  const drawnRulings = removePaperPattern(allRulings, raster, textRegion)
   const mask = createInkMask(raster, allRulings)
 
   const lines = page.lines.filter(
     ({ box }) => getHeight(box) <= Math.max(getWidth(box), MAX_NARROW_LINE_HEIGHT * textHeight),
   )
-  const lineBoxes = lines.map((line) => line.box)
-  const textRegion = getUnionBox(page.lines.map((line) => line.box))
-  const unreadBoxes = findUnreadInk(mask, textRegion, lineBoxes, textHeight)
-  const flatten = fitFlattening([...lineBoxes, ...unreadBoxes], allRulings, textHeight)
+  const { grownBoxes, unreadBoxes } = findInkBoxes(
+    mask,
+    lines.map(({ box }) => box),
+    textRegion,
+    textHeight,
+  )
+  const flatten = fitFlattening([...grownBoxes, ...unreadBoxes], textRegion, allRulings, textHeight)
   return {
     textHeight,
     fragments: [
-      ...lines.map((line) => createFragment(line, findWords(line, mask, textHeight), flatten)),
-      ...unreadBoxes.map((box) =>
-        createFragment({ box, text: "", characters: [], frames: null }, [box], flatten),
-      ),
+      ...lines.map((line, index) => createFragment(line, grownBoxes[index], mask, flatten)),
+      ...unreadBoxes.map((box) => createFragment(createLineFromText("", box), box, mask, flatten)),
     ],
     rulings: {
       horizontal: drawnRulings.horizontal.map((ruling) => flattenRuling(ruling, flatten)),

@@ -4,8 +4,9 @@ import type { Page } from "../types.ts"
 import { analyzeLayout, getTextHeight } from "./analyzeLayout.ts"
 import { isCellFilled, trimGridRows } from "./gridCells.ts"
 import { assignColumns } from "./structure/assignColumns.ts"
-import { getFragmentText } from "./structure/fragments.ts"
+import { isNoiseRow } from "./structure/fragments.ts"
 import { joinWrappedRows } from "./structure/joinWrappedRows.ts"
+import { findPendingRegions } from "./structure/pendingRegions.ts"
 import { pruneSeparators } from "./structure/pruneSeparators.ts"
 import { findSeparators } from "./structure/separators.ts"
 import { findTableRange } from "./structure/tableRange.ts"
@@ -18,7 +19,8 @@ const MIN_DIVIDED_ROW_SHARE = 0.25
 
 function arrangeFragments(fragments: Fragment[], layout: Layout): FragmentRow[] {
   const { textHeight } = layout
-  const textRows = groupTextRows(fragments, textHeight).filter((row) => getFragmentText(row) !== "")
+  const textRows = groupTextRows(fragments, textHeight).filter((row) => !isNoiseRow(row))
+  if (textRows.length === 0) return []
   const separators = pruneSeparators(textRows, findSeparators(textRows, layout), textHeight)
   return joinWrappedRows(
     textRows.map((row) => assignColumns(row, separators, textHeight)),
@@ -63,10 +65,7 @@ export function buildGrid(page: Page): Grid {
     rows: gridRows,
     score: getGridScore(gridRows.flat(), outsideLines.length),
     outside: outsideLines,
-    pendingSpans: rows
-      .flat(2)
-      .filter(({ needsReading }) => needsReading)
-      .map(({ line }) => line),
+    pendingRegions: rows.flat().flatMap((cell) => findPendingRegions(cell, layout.textHeight)),
   }
 }
 

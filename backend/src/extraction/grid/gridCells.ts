@@ -9,7 +9,7 @@ export function getCellText({ spans }: GridCell): string {
 }
 
 export function isCellFilled(cell: GridCell): boolean {
-  return cell.spans.length > 0
+  return cell.spans.some((span) => span.text !== "")
 }
 
 function removeEmptyRowsAndColumns(rows: GridCell[][]): GridCell[][] {

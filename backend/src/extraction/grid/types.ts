@@ -25,7 +25,7 @@ export type FragmentRow = Fragment[][]
 /** A drawn or printed line in page coordinates. */
 export interface Ruling {
   points: Point[]
-  /** Darkness relative to the paper, 0 to 1. */
+  /** Darkness relative to the paper, summed over the two darkest pixels across it: 0 to 2. */
   contrast: number
 }
 
@@ -46,10 +46,16 @@ export interface Layout {
 }
 
 export interface GridCell {
-  /** In reading order. A span with empty text is ink that `completeGrid` has yet to read. */
+  /** In reading order. A span with empty text is ink that is unread or illegible. */
   spans: TextLine[]
   /** Whether the row or column of the cell's text is in doubt. */
   isUncertain: boolean
+}
+
+/** A box within one cell whose reading is to replace `spans`. */
+export interface PendingRegion {
+  box: Box
+  spans: TextLine[]
 }
 
 export interface Grid {
@@ -59,6 +65,6 @@ export interface Grid {
   score: number
   /** Text above and below the table: titles, notes and interface text. */
   outside: TextLine[]
-  /** The spans that `completeGrid` reads: missed ink, and parts of lines that were split. */
-  pendingSpans: TextLine[]
+  /** What `completeGrid` has yet to read. */
+  pendingRegions: PendingRegion[]
 }

@@ -1,3 +1,7 @@
+import { unzip } from "es-toolkit"
+
+const MIN_NUMERIC_SHARE = 0.6
+
 /** Whether `text` has digits and at most as many letters: an amount, date, phone or code. */
 export function isNumericText(text: string): boolean {
   const digitCount = text.match(/\d/g)?.length ?? 0
@@ -13,8 +17,11 @@ export function getMatchShare(
   return values.filter(predicate).length / Math.max(1, values.length)
 }
 
-const MIN_NUMERIC_SHARE = 0.6
-
 export function isNumericColumn(texts: readonly string[]): boolean {
   return getMatchShare(texts, isNumericText) >= MIN_NUMERIC_SHARE
+}
+
+/** For each column of `rows`, whether it is numeric. */
+export function findNumericColumns(rows: readonly string[][]): boolean[] {
+  return unzip(rows).map(isNumericColumn)
 }

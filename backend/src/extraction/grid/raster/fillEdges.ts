@@ -1,4 +1,6 @@
+import { range } from "es-toolkit"
 import { getCenterY } from "../../geometry.ts"
+import { clamp, getMedian } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import { getPixelBox, type GrayRaster } from "./grayRaster.ts"
 
@@ -6,8 +8,8 @@ import { getPixelBox, type GrayRaster } from "./grayRaster.ts"
 const MIN_EDGE_CONTRAST = 0.025
 /** A fill changes within this many pixels. A shadow changes more slowly. */
 const EDGE_WIDTH = 3
-/** Paper is the brighter part of a pixel row that runs through text. */
-const PAPER_QUANTILE = 0.85
+/** The paper is sampled this many pixels to the left and to the right of the text. */
+const SAMPLE_OFFSETS = [1, 2, 3, 4, 5]
 
 /** Whether the paper's level steps between the centres of two stacked boxes, as between stripes. */
 export function hasFillEdge(raster: GrayRaster, upper: Box, lower: Box): boolean {
@@ -17,18 +19,17 @@ export function hasFillEdge(raster: GrayRaster, upper: Box, lower: Box): boolean
     top: getCenterY(upper),
     bottom: getCenterY(lower),
   })
-  const paperLevels: number[] = []
-  for (let y = top; y < bottom; y++) {
-    const levels = raster.data.slice(y * raster.width + left, y * raster.width + right).sort()
-    paperLevels.push(levels[Math.floor(levels.length * PAPER_QUANTILE)])
-  }
-  const [first, last] = [paperLevels[0], paperLevels[paperLevels.length - 1]]
+  const columns = SAMPLE_OFFSETS.flatMap((offset) => [left - offset, right + offset]).map((x) =>
+    clamp(x, 0, raster.width - 1),
+  )
+  const levels = range(top, bottom).map((y) =>
+    getMedian(columns.map((x) => raster.data[y * raster.width + x])),
+  )
+  const [first, last] = [levels[0], levels[levels.length - 1]]
   const minStep = MIN_EDGE_CONTRAST * Math.max(first, last)
   const direction = Math.sign(last - first)
   return (
     Math.abs(last - first) > minStep &&
-    paperLevels.some(
-      (level, index) => direction * (paperLevels[index + EDGE_WIDTH] - level) > minStep,
-    )
+    levels.slice(EDGE_WIDTH).some((level, index) => direction * (level - levels[index]) > minStep)
   )
 }

@@ -1,4 +1,5 @@
-import { getLevelQuantiles, MAX_LEVEL } from "../../image/bitmap.ts"
+import { padBox } from "../../geometry.ts"
+import { convertToGray, getLevelQuantiles, MAX_LEVEL } from "../../image/bitmap.ts"
 import { clamp, getMedian } from "../../statistics.ts"
 import type { Box, Page, PageRaster } from "../../types.ts"
 
@@ -10,8 +11,8 @@ export interface GrayRaster extends PageRaster {
   textContrast: number
 }
 
-/** Thin rulings stay visible at this text height in pixels, and larger text only costs time. */
-const TARGET_TEXT_HEIGHT = 20
+/** In text heights. With this margin, most of a line's box is paper even for bold text. */
+const LINE_PADDING = 0.15
 const LEVEL_FRACTIONS = [0.03, 0.5, 0.97]
 
 /** The pixel range of `box`, clipped to the raster. `right` and `bottom` are exclusive. */
@@ -24,26 +25,6 @@ export function getPixelBox({ width, height, scale }: PageRaster, box: Box): Box
   }
 }
 
-/** Averages the green channel, in which blue, red and black ink are all dark, over `step` squared. */
-function downsampleGreen(source: PageRaster, step: number): PageRaster {
-  const width = Math.floor(source.width / step)
-  const height = Math.floor(source.height / step)
-  const data = new Uint8Array(width * height)
-  const sums = new Uint32Array(width)
-  const pixels = source.data
-  for (let y = 0; y < height; y++) {
-    sums.fill(0)
-    for (let sourceY = y * step; sourceY < (y + 1) * step; sourceY++) {
-      let offset = sourceY * source.width * 3 + 1
-      for (let x = 0; x < width; x++) {
-        for (let count = 0; count < step; count++, offset += 3) sums[x] += pixels[offset]
-      }
-    }
-    for (let x = 0; x < width; x++) data[y * width + x] = sums[x] / (step * step)
-  }
-  return { data, width, height, scale: source.scale / step }
-}
-
 function getBoxLevels(raster: PageRaster, box: Box): Uint8Array {
   const { left, top, right, bottom } = getPixelBox(raster, box)
   const levels = new Uint8Array((right - left) * (bottom - top))
@@ -54,19 +35,32 @@ function getBoxLevels(raster: PageRaster, box: Box): Uint8Array {
   return levels
 }
 
+function measureLine(raster: PageRaster, box: Box) {
+  const [dark, paper, light] = getLevelQuantiles(getBoxLevels(raster, box), LEVEL_FRACTIONS)
+  const isLightOnDark = light - paper > paper - dark
+  const contrast = (light - dark) / Math.max(1, isLightOnDark ? MAX_LEVEL - dark : light)
+  return { box, paper, isLightOnDark, contrast }
+}
+
+function fillBox(raster: PageRaster, box: Box, level: number): void {
+  const { left, top, right, bottom } = getPixelBox(raster, box)
+  for (let y = top; y < bottom; y++)
+    raster.data.fill(level, y * raster.width + left, y * raster.width + right)
+}
+
+/** Inverts a dark page, and blanks the lines of the other polarity, such as a dark header's. */
 export function createGrayRaster(page: Page, textHeight: number): GrayRaster {
-  const step = Math.max(1, Math.round((textHeight * page.raster.scale) / TARGET_TEXT_HEIGHT))
-  const raster = downsampleGreen(page.raster, step)
-  const levels = page.lines.map(({ box }) =>
-    getLevelQuantiles(getBoxLevels(raster, box), LEVEL_FRACTIONS),
+  const raster = { ...page.raster, data: convertToGray({ ...page.raster, channelCount: 3 }).data }
+  const lines = page.lines.map(({ box }) =>
+    measureLine(raster, padBox(box, LINE_PADDING * textHeight)),
   )
-  const isLightOnDark =
-    getMedian(levels.map(([dark, paper, light]) => light + dark - 2 * paper)) > 0
-  if (isLightOnDark) {
+  const isDarkPage = 2 * lines.filter((line) => line.isLightOnDark).length > lines.length
+  for (const { box, paper, isLightOnDark } of lines) {
+    if (isLightOnDark !== isDarkPage) fillBox(raster, box, paper)
+  }
+  if (isDarkPage) {
     for (let index = 0; index < raster.data.length; index++) raster.data[index] ^= MAX_LEVEL
   }
-  const contrasts = levels.map(
-    ([dark, , light]) => (light - dark) / Math.max(1, isLightOnDark ? MAX_LEVEL - dark : light),
-  )
-  return { ...raster, textHeight: textHeight * raster.scale, textContrast: getMedian(contrasts) }
+  const textContrast = getMedian(lines.map((line) => line.contrast))
+  return { ...raster, textHeight: textHeight * raster.scale, textContrast }
 }

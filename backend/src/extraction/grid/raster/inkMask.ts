@@ -1,9 +1,8 @@
-import type { PageRaster } from "../../types.ts"
 import type { ByDirection, Ruling } from "../types.ts"
 import type { GrayRaster } from "./grayRaster.ts"
 
 /** One byte per pixel: 1 for the ink of text, 0 for paper and rulings. */
-export type InkMask = PageRaster
+export type InkMask = Omit<GrayRaster, "textContrast">
 
 // Lengths are in text heights.
 const BLOCK_SIZE = 0.5
@@ -84,5 +83,5 @@ export function createInkMask(raster: GrayRaster, rulings: ByDirection<Ruling[]>
     2 * ruling.contrast > MIN_RELATIVE_CONTRAST * raster.textContrast
   for (const ruling of rulings.horizontal.filter(isDark)) eraseRuling(data, raster, ruling, true)
   for (const ruling of rulings.vertical.filter(isDark)) eraseRuling(data, raster, ruling, false)
-  return { data, width: raster.width, height: raster.height, scale: raster.scale }
+  return { ...raster, data }
 }

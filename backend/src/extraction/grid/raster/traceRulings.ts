@@ -10,7 +10,7 @@ const MAX_INTERRUPTION = 1.6
 const MIN_UNBROKEN_LENGTH = 1.9
 const MIN_LENGTH = 3
 
-const MIN_CONTRAST = 0.035
+const MIN_LEVEL_DIFFERENCE = 6
 /** The largest sideways step from one strip to the next, in pixels. */
 const MAX_STEP = 2
 
@@ -50,9 +50,11 @@ function findRidges(profile: Uint8Array, stripIndex: number, radius: number): Ri
   for (let position = radius; position < profile.length - radius; position++) {
     const level = profile[position]
     const paper = Math.min(profile[position - radius], profile[position + radius])
-    if (paper - level <= MIN_CONTRAST * paper) continue
+    if (paper - level < MIN_LEVEL_DIFFERENCE) continue
     if (level < profile[position - 1] && level <= profile[position + 1]) {
-      ridges.push({ stripIndex, position, contrast: 1 - level / paper })
+      // A thin line falls on one pixel or between two, so the darker neighbour counts as well.
+      const spill = Math.max(0, paper - Math.min(profile[position - 1], profile[position + 1]))
+      ridges.push({ stripIndex, position, contrast: (paper - level + spill) / paper })
     }
   }
   return ridges

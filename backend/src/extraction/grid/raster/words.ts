@@ -12,7 +12,7 @@ const MIN_WORD_GAP = 0.25
 const VERTICAL_INSET = 0.12
 
 /** The extent of each word's ink, or of its characters where the mask shows no ink. */
-export function findWords(line: TextLine, mask: InkMask, textHeight: number): Interval[] {
+export function findWords(line: TextLine, mask: InkMask): Interval[] {
   const core = padBox(line.box, 0, -VERTICAL_INSET * getHeight(line.box))
   const { left, top, right, bottom } = getPixelBox(mask, core)
   const inkColumns: Interval[] = []
@@ -21,7 +21,9 @@ export function findWords(line: TextLine, mask: InkMask, textHeight: number): In
     while (y < bottom && mask.data[y * mask.width + x] === 0) y++
     if (y < bottom) inkColumns.push({ left: x / mask.scale, right: (x + 1) / mask.scale })
   }
-  if (inkColumns.length > 0) return mergeIntervals(inkColumns, MIN_WORD_GAP * textHeight)
+  if (inkColumns.length > 0)
+    return mergeIntervals(inkColumns, (MIN_WORD_GAP * mask.textHeight) / mask.scale)
+  if (line.text === "") return [line.box]
   return [...line.text.matchAll(/\S+/g)].map(
     (match) => sliceLine(line, match.index, match.index + match[0].length).box,
   )

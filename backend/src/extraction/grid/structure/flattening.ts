@@ -1,11 +1,5 @@
 import { minBy, windowed } from "es-toolkit"
-import {
-  getCenterX,
-  getCenterY,
-  getHorizontalOverlap,
-  getUnionBox,
-  padBox,
-} from "../../geometry.ts"
+import { getCenterX, getCenterY, getHorizontalOverlap, padBox } from "../../geometry.ts"
 import type { Box, Point } from "../../types.ts"
 import type { ByDirection, Ruling } from "../types.ts"
 import { fitDisplacement, type Displacement, type LevelPair } from "./displacement.ts"
@@ -84,10 +78,11 @@ function getColumnPairs(boxes: Box[], textHeight: number): LevelPair[] {
  */
 export function fitFlattening(
   boxes: Box[],
+  textRegion: Box,
   rulings: ByDirection<Ruling[]>,
   textHeight: number,
 ): (point: Point) => Point {
-  const bounds = padBox(getUnionBox(boxes), textHeight)
+  const bounds = padBox(textRegion, textHeight)
   const tolerance = TOLERANCE * textHeight
 
   const rulingPairs = getRulingPairs(rulings.horizontal, bounds)

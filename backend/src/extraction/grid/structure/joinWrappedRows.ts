@@ -1,5 +1,5 @@
 import { getMedian, getQuantile } from "../../statistics.ts"
-import { isNumericColumn, isNumericText } from "../content/valueTypes.ts"
+import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
 import type { FragmentRow, Layout } from "../types.ts"
 import { getFragmentText, joinRows } from "./fragments.ts"
 import { measureBoundaries, type RowBoundary } from "./rowBoundaries.ts"
@@ -88,23 +88,22 @@ function classifyBoundary(boundary: RowBoundary, rowDistance: number, rowsAreDra
   return isSparseTail && distance < MAX_DISTANCE_SHARE * rowDistance ? "probablyWrapped" : "newRow"
 }
 
-/** Whether `rows[1]` holds words, and no number, above the numeric columns, as a header does. */
-function continuesHeader(
-  rows: FragmentRow[],
-  { isDrawn, isCertain, distance }: RowBoundary,
-): boolean {
-  const [, second, ...body] = rows.map((row) => row.map(getFragmentText))
-  const texts = second.filter(
-    (text, index) => text && isNumericColumn(body.map((row) => row[index])),
-  )
-  const isHeaderText = (text: string) => !isNumericText(text) && /\p{L}{2}|[(%$]/u.test(text)
-  return (
-    !isDrawn &&
-    !isCertain &&
-    distance <= MAX_LINE_DISTANCE &&
-    texts.length > 1 &&
-    texts.every(isHeaderText)
-  )
+/** Counts the leading rows that have words, and no number, above several numeric columns. */
+function countHeaderLines(rows: FragmentRow[], boundaries: RowBoundary[]): number {
+  const texts = rows.map((row) => row.map(getFragmentText))
+  const isNumeric = findNumericColumns(texts.slice(2))
+  const isLabel = (text: string) => /\p{L}{2}|^\(/u.test(text)
+  const end = boundaries.findIndex(({ isDrawn, distance }, index) => {
+    const labels = texts[index + 1].filter((text, column) => text !== "" && isNumeric[column])
+    return (
+      isDrawn ||
+      distance > MAX_LINE_DISTANCE ||
+      labels.length < 2 ||
+      !labels.every(isLabel) ||
+      labels.every(isNumericText)
+    )
+  })
+  return Math.max(0, end) + 1
 }
 
 function markUncertain(row: FragmentRow): FragmentRow {
@@ -116,10 +115,9 @@ export function joinWrappedRows(textRows: FragmentRow[], layout: Layout): Fragme
   const rows = joinStaggeredRows(textRows, layout.textHeight)
   const boundaries = measureBoundaries(rows, layout)
   const [rowDistance, rowsAreDrawn] = [getRowDistance(boundaries), areRowsDrawn(boundaries)]
+  const headerLineCount = countHeaderLines(rows, boundaries)
   const kinds = boundaries.map((boundary, index) =>
-    index === 0 && continuesHeader(rows, boundary)
-      ? "wrapped"
-      : classifyBoundary(boundary, rowDistance, rowsAreDrawn),
+    index + 1 < headerLineCount ? "wrapped" : classifyBoundary(boundary, rowDistance, rowsAreDrawn),
   )
   const markedRows = rows.map((row, index) =>
     kinds[index - 1] === "probablyWrapped" ? markUncertain(row) : row,

@@ -31,3 +31,9 @@ export function findSpreadsheetHeadings(rows: string[][]) {
     : /^\d+$/.test(rows[0][0]) && hasLabelsAboveNumbers(rows.map((row) => row.slice(1)))
   return { hasColumnLetters, hasRowNumbers: rows[0].length > 1 && isNumbered && isSheetNumbering }
 }
+
+/** The range [start, end) from a spreadsheet's column letters to its last numbered row, if any. */
+export function findSpreadsheetRange(rows: string[][]): [start: number, end: number] | undefined {
+  const start = rows.findIndex(isColumnLetterRow)
+  return start === -1 ? undefined : [start, rows.length]
+}

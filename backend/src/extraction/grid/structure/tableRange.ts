@@ -1,56 +1,93 @@
 import { getUnionBox } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
-import { isNumericColumn, isNumericText } from "../content/valueTypes.ts"
+import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
 import type { FragmentRow } from "../types.ts"
 import { countFilledCells, getFragmentText, hasSpanningText } from "./fragments.ts"
-import { isColumnLetterRow } from "./spreadsheet.ts"
+import { findSpreadsheetRange } from "./spreadsheet.ts"
 
-/** The first row of a table fills at least this share of the cells that a typical row fills. */
-const MIN_FIRST_ROW_FILL = 0.6
-/** The header is looked for among this many rows, which covers a letterhead or a toolbar. */
+/** A full row fills at least this share of the cells that a typical row fills. */
+const MIN_FULL_ROW_SHARE = 0.6
+/** A header is looked for below at most this many full rows, such as those of a letterhead. */
 const MAX_PREAMBLE_ROW_COUNT = 4
-/** A gap that exceeds the usual gap between rows by this many text heights ends the table. */
-const MAX_EXTRA_GAP = 2.5
+/** How much a row that runs across the columns counts against a completely filled one. */
+const SPANNING_ROW_SCORE = -0.35
 
-function isRegularRow(row: FragmentRow): boolean {
-  return countFilledCells(row) > 1 && !hasSpanningText(row)
+// Gaps are in text heights, beyond the usual gap between rows.
+const MAX_ADJACENT_GAP = 0.25
+const MAX_TRAILING_GAP = 2.5
+
+interface RowSummary {
+  /** Has several cells, each within its column. */
+  isRegular: boolean
+  isSpanning: boolean
+  isFull: boolean
+  /** Has words above numeric columns, and no number. */
+  hasLabels: boolean
+  /** Has numbers, and no words, in the numeric columns. */
+  hasValues: boolean
+  score: number
+  gapAbove: number
 }
 
-/** The index of the first full row that has words above every numeric column, or -1. */
-function findHeaderIndex(rows: FragmentRow[], minFilledCount: number): number {
+function summarizeRows(rows: FragmentRow[], textHeight: number): RowSummary[] {
   const texts = rows.map((row) => row.map(getFragmentText))
-  const isNumeric = texts[0].map((_, index) => isNumericColumn(texts.map((row) => row[index])))
-  const isFull = (index: number) => countFilledCells(rows[index]) >= minFilledCount
-  const headerIndex = texts.findIndex((row, index) => {
-    const labels = row.filter((text, column) => text !== "" && isNumeric[column])
-    return isFull(index) && labels.length > 0 && !row.some(isNumericText)
-  })
-  const isDataRow = (row: string[], index: number) =>
-    isFull(index) &&
-    isRegularRow(rows[index]) &&
-    row.every((text, column) => text === "" || !isNumeric[column] || isNumericText(text))
-  const preamble = texts.slice(0, Math.max(0, headerIndex))
-  const fullRowCount = preamble.filter((_, index) => isFull(index)).length
-  return preamble.some(isDataRow) || fullRowCount > MAX_PREAMBLE_ROW_COUNT ? -1 : headerIndex
-}
-
-function findStart(rows: FragmentRow[]): number {
-  const letterRowIndex = rows.findIndex((row) => isColumnLetterRow(row.map(getFragmentText)))
-  if (letterRowIndex !== -1) return letterRowIndex
-  const typicalCount = getQuantile(rows.filter(isRegularRow).map(countFilledCells), 0.75)
-  const minFilledCount = Math.max(2, MIN_FIRST_ROW_FILL * typicalCount)
-  const headerIndex = findHeaderIndex(rows, minFilledCount)
-  if (headerIndex !== -1) return headerIndex
-  return rows.findIndex((row) => isRegularRow(row) || countFilledCells(row) >= minFilledCount)
-}
-
-function findEnd(rows: FragmentRow[], start: number, textHeight: number): number {
+  const isNumeric = findNumericColumns(texts)
+  const filledCounts = rows.map(countFilledCells)
+  const typicalCount = getQuantile(
+    filledCounts.filter((count) => count > 1),
+    0.75,
+  )
   const boxes = rows.map((row) => getUnionBox(row.flat().map(({ box }) => box)))
-  const gaps = boxes.map((box, index) => (index > 0 ? box.top - boxes[index - 1].bottom : 0))
-  const lastRegularIndex = Math.max(start, rows.findLastIndex(isRegularRow))
-  const maxGap = getMedian(gaps.slice(start + 1, lastRegularIndex + 1)) + MAX_EXTRA_GAP * textHeight
-  const end = gaps.findIndex((gap, index) => index > lastRegularIndex && gap > maxGap)
-  return end === -1 ? rows.length : end
+  const gaps = boxes.slice(1).map((box, index) => (box.top - boxes[index].bottom) / textHeight)
+  const usualGap = getMedian(gaps)
+  return rows.map((row, index) => {
+    const [filledCount, isSpanning] = [filledCounts[index], hasSpanningText(row)]
+    const isFull = filledCount >= Math.max(2, MIN_FULL_ROW_SHARE * typicalCount)
+    const values = texts[index].filter((text, column) => text !== "" && isNumeric[column])
+    return {
+      isRegular: filledCount > 1 && !isSpanning,
+      isSpanning,
+      isFull,
+      hasLabels: values.length > 0 && !texts[index].some(isNumericText),
+      hasValues: values.length > 0 && values.every(isNumericText),
+      score:
+        isSpanning && !isFull
+          ? SPANNING_ROW_SCORE
+          : (filledCount - 1) / Math.max(1, typicalCount - 1),
+      gapAbove: index === 0 ? Infinity : gaps[index - 1] - usualGap,
+    }
+  })
+}
+
+/** The index after the leading rows that, taken together, are more prose than table. */
+function skipProse(rows: RowSummary[]): number {
+  let [start, total] = [0, 0]
+  rows
+    .slice(
+      0,
+      rows.findLastIndex((row) => row.isRegular),
+    )
+    .forEach(({ score }, index) => {
+      total += score
+      if (total < 0) [start, total] = [index + 1, 0]
+    })
+  return start
+}
+
+function findStart(rows: RowSummary[]): number {
+  const headerIndex = rows.findIndex((row) => row.isFull && row.hasLabels)
+  const preamble = rows.slice(0, headerIndex).filter((row) => row.isFull)
+  const hasHeader =
+    headerIndex !== -1 &&
+    preamble.length <= MAX_PREAMBLE_ROW_COUNT &&
+    !preamble.some((row) => row.isRegular && row.hasValues)
+  let start = hasHeader ? headerIndex : rows.findIndex((row) => row.isRegular || row.isFull)
+  // Adjacent rows are the header's upper lines or, without a header, rows with empty cells.
+  const startsWithValues = rows[start].hasValues
+  const belongsToTable = (row: RowSummary) => (startsWithValues ? !row.isSpanning : row.isRegular)
+  while (start > 0 && rows[start].gapAbove < MAX_ADJACENT_GAP && belongsToTable(rows[start - 1]))
+    start--
+  return start
 }
 
 /** The range [start, end) of `rows` without the titles above the table and distant text below it. */
@@ -58,7 +95,14 @@ export function findTableRange(
   rows: FragmentRow[],
   textHeight: number,
 ): [start: number, end: number] {
-  if (!rows.some(isRegularRow)) return [0, rows.length]
-  const start = findStart(rows)
-  return [start, findEnd(rows, start, textHeight)]
+  const spreadsheetRange = findSpreadsheetRange(rows.map((row) => row.map(getFragmentText)))
+  if (spreadsheetRange) return spreadsheetRange
+  const summaries = summarizeRows(rows, textHeight)
+  const lastRegularIndex = summaries.findLastIndex((row) => row.isRegular)
+  if (lastRegularIndex === -1) return [0, rows.length]
+  const offset = skipProse(summaries)
+  const end = summaries.findIndex(
+    (row, index) => index > lastRegularIndex && row.gapAbove > MAX_TRAILING_GAP,
+  )
+  return [offset + findStart(summaries.slice(offset)), end === -1 ? rows.length : end]
 }
