@@ -63,7 +63,7 @@ export const capture = {
   defaultTitle: { orders: "Orders, {{day}}", free: "Table, {{day}}" },
   paste: {
     title: "Paste an order",
-    summary: "Text copied from a chat. Uses no scan.",
+    summary: "Copied chat text, no scan used",
     subtitle: "Uses no scan",
     label: "Messages",
     hint: "In the chat, hold a message, select the others and tap Copy.",

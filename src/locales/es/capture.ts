@@ -68,7 +68,7 @@ export const capture: typeof english = {
   defaultTitle: { orders: "Pedidos, {{day}}", free: "Tabla, {{day}}" },
   paste: {
     title: "Pegar un pedido",
-    summary: "Texto copiado de un chat. No usa escaneos.",
+    summary: "Texto de un chat, sin gastar escaneos",
     subtitle: "No usa escaneos",
     label: "Mensajes",
     hint: "En el chat, mantén presionado un mensaje, marca los demás y toca Copiar.",
