@@ -7,8 +7,12 @@ import { CaptureScreen } from "@/screens/capture/CaptureScreen"
 import { CropScreen } from "@/screens/capture/CropScreen"
 import { PasteOrderScreen } from "@/screens/capture/PasteOrderScreen"
 import { PreviewScreen } from "@/screens/capture/PreviewScreen"
+import { CustomerScreen } from "@/screens/customers/CustomerScreen"
 import { EditorScreen } from "@/screens/editor/EditorScreen"
 import { PhotoViewerScreen } from "@/screens/editor/photo/PhotoViewerScreen"
+import { FormBuilderScreen } from "@/screens/forms/builder/FormBuilderScreen"
+import { FormDetailScreen } from "@/screens/forms/detail/FormDetailScreen"
+import { SubmissionsScreen } from "@/screens/forms/detail/SubmissionsScreen"
 import { useUser } from "@/store/sessionStore"
 import { HomeTabs } from "./HomeTabs"
 import { navigationRef } from "./navigationRef"
@@ -46,7 +50,11 @@ export function RootNavigator() {
           <Stack.Screen name="Password" component={PasswordScreen} />
 
           <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="Customer" component={CustomerScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="FormBuilder" component={FormBuilderScreen} />
+          <Stack.Screen name="FormDetail" component={FormDetailScreen} />
+          <Stack.Screen name="Submissions" component={SubmissionsScreen} />
         </>
       ) : (
         <>

@@ -2,6 +2,7 @@ import type { CellSource } from "@domain/tables"
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ScanMode } from "@/services/extractor"
+import type { FormDraft } from "@/store/formDraftStore"
 
 export type TabParams = {
   Scan: undefined
@@ -23,6 +24,10 @@ export type StackParams = {
   PhotoViewer: { source: CellSource }
   Customer: { customerKey: string }
   Password: undefined
+  /** A stored draft of the same form takes precedence over `initialDraft`. */
+  FormBuilder: { initialDraft: FormDraft }
+  FormDetail: { formId: string }
+  Submissions: { formId: string }
 }
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>

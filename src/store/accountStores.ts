@@ -2,6 +2,7 @@ import type { AccountStore } from "./accountStore"
 import { captureAccountStore } from "./captureStore"
 import { receiptAccountStore } from "./receiptStore"
 import { draftStore } from "./draftStore"
+import { formDraftStore } from "./formDraftStore"
 import { tableIndexStore } from "./tableIndexStore"
 import { tableStore } from "./tableStore"
 
@@ -10,6 +11,7 @@ export const accountStores: AccountStore[] = [
   captureAccountStore,
   receiptAccountStore,
   draftStore,
+  formDraftStore,
   tableStore,
   tableIndexStore,
 ]

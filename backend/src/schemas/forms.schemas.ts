@@ -49,6 +49,7 @@ const formSummarySchema = z
   .object({
     id: idSchema,
     title: z.string(),
+    shopName: z.string(),
     status: statusSchema,
     submissionCount: z.int(),
     unreadCount: z.int(),
@@ -66,7 +67,6 @@ export const formSchema = z
     slug: z.string(),
     url: z.url(),
     intro: z.string(),
-    shopName: z.string(),
     fields: z.array(fieldSchema.extend({ order: z.int() }).meta({ id: "FormField" })),
     removedFields: z
       .array(fieldSchema.pick({ id: true, label: true, type: true }))

@@ -19,6 +19,7 @@ export const submissionCounts = {
 const summaryColumns = {
   id: forms.id,
   title: forms.title,
+  shopName: forms.shopName,
   status: forms.status,
   createdAt: forms.createdAt,
   olderActiveCount,
@@ -37,9 +38,9 @@ export function requireFormRow<Row>([row]: Row[], formId: string): Row {
 }
 
 function serializeSummary(row: SummaryRow, user: UserRecord): FormSummary {
-  const { id, title, submissionCount, unreadCount, createdAt } = row
+  const { olderActiveCount, createdAt, ...summary } = row
   const status = getEffectiveStatus(row, getEffectivePlan(user))
-  return { id, title, status, submissionCount, unreadCount, createdAt: createdAt.toISOString() }
+  return { ...summary, status, createdAt: createdAt.toISOString() }
 }
 
 export async function loadFormSummaries(
@@ -59,9 +60,9 @@ export async function loadForm(
   user: UserRecord,
   formId: string,
 ): Promise<Form> {
-  const { slug, intro, shopName, fields, removedFields } = forms
+  const { slug, intro, fields, removedFields } = forms
   const rows = await database
-    .select({ summary: summaryColumns, slug, intro, shopName, fields, removedFields })
+    .select({ summary: summaryColumns, slug, intro, fields, removedFields })
     .from(forms)
     .where(isOwnedForm(user.id, formId))
   const { summary, ...form } = requireFormRow(rows, formId)

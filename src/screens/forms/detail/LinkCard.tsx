@@ -1,0 +1,61 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Pressable, View } from "react-native"
+import { Button } from "@/components/Button"
+import { Card } from "@/components/Card"
+import { Text } from "@/components/Text"
+import { getAdapters } from "@/services/adapters/registry"
+import { copyText } from "@/services/contactActions"
+import type { Form } from "@/services/forms"
+import { showErrorToast } from "@/services/toast"
+import { LinkQrCode } from "./LinkQrCode"
+import { QrCodeSheet } from "./QrCodeSheet"
+
+const QR_CODE_SIZE = 112
+
+function shareLink({ title, url }: Form): void {
+  getAdapters().sharing.shareText(`${title}: ${url}`).catch(showErrorToast)
+}
+
+export function LinkCard({ form }: { form: Form }) {
+  const { t } = useTranslation()
+  const [isQrCodeOpen, setIsQrCodeOpen] = useState(false)
+  return (
+    <Card className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <Pressable
+          role="button"
+          aria-label={t("forms.detail.qrCode")}
+          onPress={() => setIsQrCodeOpen(true)}
+          className="active:opacity-60"
+        >
+          <LinkQrCode url={form.url} size={QR_CODE_SIZE} />
+        </Pressable>
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold">{t("forms.detail.link")}</Text>
+          <Text testID="form-link" selectable variant="caption" color="textMuted">
+            {form.url}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2.5">
+        <Button
+          variant="tonal"
+          icon="copy"
+          isCompact
+          label={t("forms.detail.copy")}
+          onPress={() => copyText(form.url)}
+          className="grow"
+        />
+        <Button
+          icon="share-2"
+          isCompact
+          label={t("forms.detail.share")}
+          onPress={() => shareLink(form)}
+          className="grow"
+        />
+      </View>
+      {isQrCodeOpen && <QrCodeSheet form={form} onClose={() => setIsQrCodeOpen(false)} />}
+    </Card>
+  )
+}
