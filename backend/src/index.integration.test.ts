@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import supertest from "supertest"
 import { describe, expect, it, onTestFinished } from "vitest"
+import { createApiClient } from "../test/apiClient.ts"
 import { expectError } from "../test/expectError.ts"
 import { startPartialUpload } from "../test/partialUpload.ts"
 import { getScanStatus, getScansUsed, requestExtraction, uploadScan } from "../test/scanRequests.ts"
@@ -8,7 +9,7 @@ import { spawnServerProcess } from "../test/serverProcess.ts"
 import { startSmtpServer } from "../test/smtpServer.ts"
 import { startDatabaseProxy } from "../test/databaseProxy.ts"
 import { createTestDatabase, dropTestDatabase, getTestDatabaseUrl } from "../test/testDatabase.ts"
-import { createApiClient, setUpTestServer } from "../test/testServer.ts"
+import { setUpTestServer } from "../test/testServer.ts"
 import { setUpTestWorker } from "../test/testWorker.ts"
 
 const server = setUpTestServer()
@@ -55,7 +56,7 @@ describe("SMTP", () => {
     const api = await startApi({ SMTP_URL: smtp.url })
 
     await supertest(api.url).post("/auth/code/request").send({ email, language: "en" }).expect(204)
-    const [, code] = smtp.messages[0].source.match(/Subject: (\d{6})/)!
+    const code = smtp.getLatestCode()
     const { body } = await supertest(api.url)
       .post("/auth/code/verify")
       .send({ email, code })

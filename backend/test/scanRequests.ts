@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
+import type { ApiClient } from "./apiClient.ts"
 import { createBlankImage } from "./factories.ts"
-import type { Seller } from "./testServer.ts"
 
 export const BLANK_IMAGE = await createBlankImage()
 
@@ -11,7 +11,9 @@ interface UploadOptions {
   images?: Buffer[]
 }
 
-type Client = Pick<Seller, "api">
+interface Client {
+  api: ApiClient
+}
 
 export function requestUpload({ api }: Client, options: UploadOptions = {}) {
   const { id = randomUUID(), mode = "orders", imageCount = 1 } = options

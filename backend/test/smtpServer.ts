@@ -3,6 +3,8 @@ import type { AddressInfo } from "node:net"
 import { text } from "node:stream/consumers"
 import { SMTPServer, type SMTPServerOptions } from "smtp-server"
 
+export type SmtpServer = Awaited<ReturnType<typeof startSmtpServer>>
+
 /** A loopback mail server that records each message's recipients and raw source. */
 export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const messages: { recipients: string[]; source: string }[] = []
@@ -23,6 +25,7 @@ export async function startSmtpServer(options: SMTPServerOptions = {}) {
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
+    getLatestCode: () => messages.at(-1)?.source.match(/Subject: (\d{6})/)?.[1],
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   }
 }

@@ -10,6 +10,7 @@ import { createAppDependencies } from "../src/createDependencies.ts"
 import type { Mailer } from "../src/email/mailer.ts"
 import { serveApi } from "../src/serveApi.ts"
 import { rejectingReceiptVerifier } from "../src/services/plans/receiptVerifier.ts"
+import { createApiClient } from "./apiClient.ts"
 import { createAccount, type AccountOptions } from "./factories.ts"
 import { createTestEnvironment } from "./testConfig.ts"
 import {
@@ -21,10 +22,6 @@ import {
 
 export type TestServer = ReturnType<typeof setUpTestServer>
 export type Seller = Awaited<ReturnType<TestServer["createSeller"]>>
-
-export function createApiClient(baseUrl: string, token: string) {
-  return supertest.agent(baseUrl).auth(token, { type: "bearer" })
-}
 
 /**
  * Serves the app on loopback for one test file, with its own database and media directory, both

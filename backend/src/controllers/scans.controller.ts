@@ -1,6 +1,5 @@
 import type { IdParams } from "../schemas/common.schemas.ts"
 import type { CreateScanBody, ScanImageParams } from "../schemas/scans.schemas.ts"
-import { consumeRateLimit, type RateLimit } from "../services/rateLimits.ts"
 import {
   cancelExtraction,
   startExtraction,
@@ -10,17 +9,13 @@ import { loadScan, loadScanImage } from "../services/scans/scanQueries.ts"
 import { uploadScan } from "../services/scans/uploadScan.ts"
 import type { AuthenticatedContext } from "./context.ts"
 
-// Bounds the disk space that uploads can take without ever using a scan.
-const UPLOADS_PER_USER: RateLimit = { name: "upload_user", points: 300, durationSeconds: 60 * 60 }
-
 type ScanContext = AuthenticatedContext<{ params: IdParams }>
 
-export async function createScan({
+export function createScan({
   dependencies,
   user,
   body,
 }: AuthenticatedContext<{ body: CreateScanBody }>) {
-  await consumeRateLimit(dependencies, UPLOADS_PER_USER, user.id)
   return uploadScan(dependencies, user, body)
 }
 

@@ -3,7 +3,7 @@ const MEGABYTE = 1024 * 1024
 export const MAX_IMAGES_PER_SCAN = 5
 export const MAX_IMAGE_BYTES = 20 * MEGABYTE
 export const MAX_IMAGE_PIXELS = 60_000_000
-export const MAX_PASTED_TEXT_LENGTH = 20_000
+export const MAX_PASTED_TEXT_LENGTH = 10_000
 
 export const MAX_TABLE_ROWS = 10_000
 export const MAX_TABLE_COLUMNS = 50

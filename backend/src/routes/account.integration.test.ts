@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest"
+import { createApiClient } from "../../test/apiClient.ts"
 import { expectError } from "../../test/expectError.ts"
-import { createApiClient, setUpTestServer } from "../../test/testServer.ts"
+import { setUpTestServer } from "../../test/testServer.ts"
 
 const server = setUpTestServer()
 const email = "ana@tienda.cl"

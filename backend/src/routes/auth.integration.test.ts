@@ -1,9 +1,10 @@
 import { subSeconds } from "date-fns"
 import jwt from "jsonwebtoken"
 import { describe, expect, it } from "vitest"
+import { createApiClient } from "../../test/apiClient.ts"
 import { expectError } from "../../test/expectError.ts"
 import { runInParallel } from "../../test/runInParallel.ts"
-import { createApiClient, setUpTestServer } from "../../test/testServer.ts"
+import { setUpTestServer } from "../../test/testServer.ts"
 import { signInCodes } from "../db/schema/signInCodes.ts"
 
 const server = setUpTestServer()

@@ -1,4 +1,5 @@
 import { logIn, logOut, requestCode, verifyCode } from "../controllers/auth.controller.ts"
+import { throttleByIp } from "../middleware/throttles.ts"
 import { sessionSchema } from "../schemas/account.schemas.ts"
 import {
   loginBodySchema,
@@ -6,6 +7,10 @@ import {
   verifyCodeBodySchema,
 } from "../schemas/auth.schemas.ts"
 import { definePublicRoute, defineRoute } from "./defineRoute.ts"
+
+// Loose, because a mobile carrier puts many sellers behind one address.
+const throttleSignIns = throttleByIp({ name: "sign_in_ip", points: 100, durationSeconds: 15 * 60 })
+const throttleCodes = throttleByIp({ name: "code_ip", points: 30, durationSeconds: 15 * 60 })
 
 export const authRoutes = [
   definePublicRoute({
@@ -16,6 +21,7 @@ export const authRoutes = [
     body: loginBodySchema,
     response: sessionSchema,
     errors: ["wrong_password", "too_many_requests"],
+    throttle: throttleSignIns,
     handler: logIn,
   }),
   definePublicRoute({
@@ -25,6 +31,7 @@ export const authRoutes = [
     summary: "E-mail a sign-in code, which replaces any earlier one",
     body: requestCodeBodySchema,
     errors: ["too_many_requests", "email_unavailable"],
+    throttle: throttleCodes,
     handler: requestCode,
   }),
   definePublicRoute({
@@ -35,6 +42,7 @@ export const authRoutes = [
     body: verifyCodeBodySchema,
     response: sessionSchema,
     errors: ["wrong_code", "too_many_requests"],
+    throttle: throttleSignIns,
     handler: verifyCode,
   }),
   defineRoute({

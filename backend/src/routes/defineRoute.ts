@@ -4,6 +4,7 @@ import type { z } from "zod"
 import type { AuthenticatedContext, PublicContext } from "../controllers/context.ts"
 import type { ErrorCode } from "../domain/errorCodes.ts"
 import { authenticateRequest } from "../middleware/authenticateRequest.ts"
+import type { Throttle } from "../middleware/throttles.ts"
 import { validateInput } from "../middleware/validateInput.ts"
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024
@@ -67,11 +68,13 @@ function getSuccessStatus({ status, response, responseType }: RouteContract): nu
   return status ?? (response || responseType ? 200 : 204)
 }
 
-/** Declares a route that requires a bearer token. The body is read only after authentication. */
+/** Declares a route that requires a bearer token. The body is read after `throttle` has passed. */
 export function defineRoute<Params, Query, Body, Result = void>({
+  throttle,
   handler,
   ...contract
 }: RouteContract<Params, Query, Body, Result> & {
+  throttle?: Throttle<AuthenticatedContext>
   handler: Handler<AuthenticatedContext<Input<Params, Query, Body>>, Result>
 }): Route {
   const readInput = createInputReader(contract)
@@ -79,17 +82,21 @@ export function defineRoute<Params, Query, Body, Result = void>({
     ...contract,
     isPublic: false,
     status: getSuccessStatus(contract),
-    async handleRequest(context) {
-      const principal = await authenticateRequest(context.dependencies, context.request)
-      return handler({ ...context, ...principal, ...(await readInput(context)) })
+    async handleRequest(publicContext) {
+      const principal = await authenticateRequest(publicContext.dependencies, publicContext.request)
+      const context = { ...publicContext, ...principal }
+      await throttle?.(context)
+      return handler({ ...context, ...(await readInput(context)) })
     },
   }
 }
 
 export function definePublicRoute<Params, Query, Body, Result = void>({
+  throttle,
   handler,
   ...contract
 }: RouteContract<Params, Query, Body, Result> & {
+  throttle?: Throttle<PublicContext>
   handler: Handler<PublicContext<Input<Params, Query, Body>>, Result>
 }): Route {
   const readInput = createInputReader(contract)
@@ -97,6 +104,9 @@ export function definePublicRoute<Params, Query, Body, Result = void>({
     ...contract,
     isPublic: true,
     status: getSuccessStatus(contract),
-    handleRequest: async (context) => handler({ ...context, ...(await readInput(context)) }),
+    async handleRequest(context) {
+      await throttle?.(context)
+      return handler({ ...context, ...(await readInput(context)) })
+    },
   }
 }

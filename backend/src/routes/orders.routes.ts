@@ -1,4 +1,5 @@
 import { parseOrders } from "../controllers/orders.controller.ts"
+import { throttleByUser } from "../middleware/throttles.ts"
 import { parseOrdersBodySchema, scanResultSchema } from "../schemas/extraction.schemas.ts"
 import { defineRoute } from "./defineRoute.ts"
 
@@ -11,6 +12,7 @@ export const orderRoutes = [
     body: parseOrdersBodySchema,
     response: scanResultSchema,
     errors: ["no_text_found", "too_many_requests"],
+    throttle: throttleByUser({ name: "parse_user", points: 20, durationSeconds: 60 }),
     handler: parseOrders,
   }),
 ]

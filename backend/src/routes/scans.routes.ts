@@ -6,6 +6,7 @@ import {
   getScanImage,
 } from "../controllers/scans.controller.ts"
 import { parseImageUpload } from "../middleware/parseImageUpload.ts"
+import { throttleByUser } from "../middleware/throttles.ts"
 import { idParamsSchema } from "../schemas/common.schemas.ts"
 import { scanResultSchema } from "../schemas/extraction.schemas.ts"
 import {
@@ -35,6 +36,7 @@ export const scanRoutes = [
       "too_many_requests",
       "storage_unavailable",
     ],
+    throttle: throttleByUser({ name: "upload_user", points: 300, durationSeconds: 60 * 60 }),
     handler: createScan,
   }),
   defineRoute({

@@ -6,11 +6,12 @@ import { createAppDependencies } from "../../src/createDependencies.ts"
 import { runTransaction } from "../../src/db/database.ts"
 import { serveApi } from "../../src/serveApi.ts"
 import { recoverStalledExtractions } from "../../src/services/scans/heartbeats.ts"
+import { createApiClient } from "../apiClient.ts"
 import { startDatabaseProxy } from "../databaseProxy.ts"
 import { expectError } from "../expectError.ts"
 import { getScansUsed, requestExtraction, uploadScan } from "../scanRequests.ts"
 import { countExtractionJobs } from "../storageInspection.ts"
-import { createApiClient, setUpTestServer } from "../testServer.ts"
+import { setUpTestServer } from "../testServer.ts"
 import { setUpTestWorker } from "../testWorker.ts"
 
 const server = setUpTestServer()
