@@ -2,5 +2,4 @@ export { createExtractionEngine, type ExtractionEngine, mergeExtractions } from 
 export { ExtractionError, type ExtractionErrorCode } from "./extractionError.ts"
 export { type SanitizedImage, sanitizeImage } from "./image/sanitizeImage.ts"
 export { extractOrdersFromText } from "./orders/index.ts"
-export { FLAG_REASONS } from "./types.ts"
 export type { ExtractedCell, ExtractedTable, ExtractionMode, SourceBox } from "./types.ts"

@@ -1,3 +1,5 @@
+import type { FlagReason } from "../domain/tables.ts"
+
 export type ExtractionMode = "orders" | "free"
 
 export interface Point {
@@ -38,6 +40,8 @@ export interface FrameProbabilities {
 export interface LineFrames extends FrameProbabilities {
   originX: number
   frameWidth: number
+  /** For an unclear line, the output for other crops of the same x range. */
+  otherViews?: FrameProbabilities[]
 }
 
 export interface LineCharacter {
@@ -97,18 +101,7 @@ export type FieldKind =
   | "number"
   | "text"
 
-export const FLAG_REASONS = [
-  "unclearText",
-  "unclearDigit",
-  "corrected",
-  "invalidPhone",
-  "invalidRut",
-  "unknownDistrict",
-  "unassignedText",
-  "uncertainLayout",
-] as const
-
-export type FlagReason = (typeof FLAG_REASONS)[number]
+export type { FlagReason }
 
 export interface ExtractedCell {
   text: string

@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { MAX_PASTED_TEXT_LENGTH } from "../domain/limits.ts"
-import { FLAG_REASONS } from "../extraction/types.ts"
+import { FLAG_REASONS } from "../domain/tables.ts"
 import { errorCodeSchema, textSchema } from "./common.schemas.ts"
 
 export const sourceBoxSchema = z

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit"
+import { meanBy, sumBy, uniqBy } from "es-toolkit"
 import { isListedWord } from "../decoding/language/textModel.ts"
 import { getWords } from "../decoding/normalization.ts"
 import type { Reading } from "../decoding/readings.ts"
@@ -9,6 +9,7 @@ const TEMPERATURE = 1.5
 const FLAG_THRESHOLD = 0.85
 /** A reading that the recognizer finds this much less likely than its own overrides clear ink. */
 const CLEAR_INK_CORRECTION = 7
+const MIN_VIEW_PROBABILITY = 0.001
 const MIN_ALTERNATIVE_PROBABILITY = 0.01
 
 export interface Assessment {
@@ -18,18 +19,40 @@ export interface Assessment {
   flagReason?: FlagReason
 }
 
-/** The best reading of each value with the value's posterior probability, most probable first. */
-function rankValues(readings: readonly Reading[]) {
-  const getWeight = (reading: Reading) =>
-    Math.exp((reading.score - readings[0].score) / TEMPERATURE)
-  const totalWeight = sumBy(readings, getWeight)
-  const values = new Map<string, { reading: Reading; probability: number }>()
+interface Value {
+  /** The best of the readings that give this value. */
+  reading: Reading
+  probability: number
+}
+
+function normalizeValues(values: readonly Value[]): Value[] {
+  const total = sumBy(values, (value) => value.probability)
+  return values.map((value) => ({ ...value, probability: value.probability / total }))
+}
+
+function getPosterior(readings: readonly Reading[]): Map<string, Value> {
+  const values = new Map<string, Value>()
   for (const reading of readings) {
     const value = values.get(reading.key) ?? { reading, probability: 0 }
-    value.probability += getWeight(reading) / totalWeight
+    value.probability += Math.exp((reading.score - readings[0].score) / TEMPERATURE)
     values.set(reading.key, value)
   }
-  return [...values.values()].sort((first, second) => second.probability - first.probability)
+  return values
+}
+
+/** Pools the views by the geometric mean of their posteriors. The most probable value is first. */
+function rankValues(readingsByView: readonly Reading[][]): Value[] {
+  const posteriors = readingsByView.map(getPosterior)
+  const candidates = posteriors
+    .flatMap((posterior) => [...posterior.values()])
+    .filter((value) => value.probability > MIN_VIEW_PROBABILITY)
+    .sort((first, second) => first.reading.correction - second.reading.correction)
+  const pooled = uniqBy(candidates, (value) => value.reading.key).map(({ reading }) => {
+    const getLogProbability = (posterior: Map<string, Value>) =>
+      Math.log(MIN_VIEW_PROBABILITY + (posterior.get(reading.key)?.probability ?? 0))
+    return { reading, probability: Math.exp(meanBy(posteriors, getLogProbability)) }
+  })
+  return normalizeValues(pooled).sort((first, second) => second.probability - first.probability)
 }
 
 function getDigits({ key }: Reading): string {
@@ -37,7 +60,7 @@ function getDigits({ key }: Reading): string {
 }
 
 /** Chooses among `readings`, which are sorted by score, and decides whether to flag the choice. */
-export function assessReadings(readings: readonly Reading[], kind: FieldKind): Assessment {
+export function assessReadings(readings: readonly Reading[][], kind: FieldKind): Assessment {
   const [{ reading: best, probability }, ...others] = rankValues(readings)
   const alternatives = others
     .filter((value) => value.probability >= MIN_ALTERNATIVE_PROBABILITY)

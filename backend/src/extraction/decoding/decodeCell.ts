@@ -4,18 +4,13 @@ import { assessReadings } from "../confidence/assessReadings.ts"
 import { getUnionBox } from "../geometry.ts"
 import type { ExtractedCell, FieldKind, Page, TextLine } from "../types.ts"
 import { formatValue } from "./formatValue.ts"
-import { createLattice, isRecognizedLine, type RecognizedLine } from "./lattice.ts"
-import { findReadings } from "./readings.ts"
+import { createViewLattices, isRecognizedLine, type RecognizedLine } from "./lattice.ts"
+import { type DecodeOptions, findReadings } from "./readings.ts"
 
 const MAX_ALTERNATIVE_COUNT = 3
 
-export interface DecodeOptions {
-  /** Readings of other cells that this one may repeat. */
-  expectedTexts?: readonly string[]
-}
-
 function readCell(spans: RecognizedLine[], kind: FieldKind, options: DecodeOptions): ExtractedCell {
-  const readings = findReadings(createLattice(spans), kind, options.expectedTexts)
+  const readings = createViewLattices(spans).map((frames) => findReadings(frames, kind, options))
   const { best, alternatives, confidence, flagReason } = assessReadings(readings, kind)
   return {
     text: best.getText(),
@@ -51,5 +46,8 @@ export function decodeCell(
   const cell = visibleSpans.every(isRecognizedLine)
     ? readCell(visibleSpans, kind, options)
     : createCell(visibleSpans.map((span) => span.text).join(" "))
-  return { ...formatCell(cell, kind), ...(source && { source }) }
+  return {
+    ...(options.keepsWrittenForm ? cell : formatCell(cell, kind)),
+    ...(source && { source }),
+  }
 }

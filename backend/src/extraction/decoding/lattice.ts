@@ -29,15 +29,30 @@ export function sliceFrames(
   return { symbols: alphabet, rows }
 }
 
+/** The part of the recognizer's output number `viewIndex` that covers `span`. */
+function sliceView(span: RecognizedLine, viewIndex: number): Lattice {
+  const view = span.frames.otherViews?.[viewIndex - 1] ?? span.frames
+  const convertFrame = (frame: number) =>
+    Math.round((frame * view.frameCount) / span.frames.frameCount)
+  const { frameStart, frameEnd } = getFrameRange(span)
+  return sliceFrames(view, {
+    frameStart: convertFrame(frameStart),
+    frameEnd: convertFrame(frameEnd),
+  })
+}
+
 /** The frames of `spans` in the recognizer's alphabet, with a certain space between two spans. */
-export function createLattice(spans: readonly RecognizedLine[]): Lattice {
+export function createLattice(spans: readonly RecognizedLine[], viewIndex = 0): Lattice {
   const symbols = spans[0].frames.alphabet
   const spaceRow = Float32Array.from(symbols, (symbol) => (symbol === " " ? 1 : 0))
-  const rows = spans.flatMap((span) => [
-    spaceRow,
-    ...sliceFrames(span.frames, getFrameRange(span)).rows,
-  ])
+  const rows = spans.flatMap((span) => [spaceRow, ...sliceView(span, viewIndex).rows])
   return { symbols, rows: rows.slice(1) }
+}
+
+/** One lattice for each time that `spans` were recognized. */
+export function createViewLattices(spans: readonly RecognizedLine[]): Lattice[] {
+  const viewCount = 1 + Math.max(...spans.map((span) => span.frames.otherViews?.length ?? 0))
+  return range(viewCount).map((viewIndex) => createLattice(spans, viewIndex))
 }
 
 export function mergeSymbols(lattice: Lattice, mapSymbols: SymbolMapper): Lattice {

@@ -5,6 +5,7 @@ import type { FieldKind } from "../types.ts"
 import { type Hypothesis, searchBeam } from "./beamSearch.ts"
 import { alignText, getEmittedText, getGreedyLogLikelihood, getLogLikelihood } from "./ctc.ts"
 import { DISTRICT_SPELLINGS } from "./districtSpellings.ts"
+import { formatValue } from "./formatValue.ts"
 import { PHONE_GRAMMAR, RUT_GRAMMAR } from "./language/digitGrammars.ts"
 import { createTextState } from "./language/textModel.ts"
 import { type Lattice, mergeSymbols } from "./lattice.ts"
@@ -21,6 +22,17 @@ import {
 const UNLISTED_DISTRICT_SCORE = -8
 const UNLISTED_LETTER_SCORE = -2
 
+const INVALID_VALUE_SCORE = -4
+
+export interface DecodeOptions {
+  /** Readings of other cells that this one may repeat. */
+  expectedTexts?: readonly string[]
+  /** A log-prior for a folded reading, such as its likeness to the rest of its column. */
+  getColumnScore?: (foldedText: string) => number
+  /** Favours a valid phone, RUT or district, but neither rewrites it nor flags an invalid one. */
+  keepsWrittenForm?: boolean
+}
+
 /** A candidate value of a cell. */
 export interface Reading {
   /** Equal for readings of the same value. */
@@ -32,20 +44,29 @@ export interface Reading {
   getText(): string
 }
 
+function compareScores(first: Reading, second: Reading): number {
+  return second.score - first.score
+}
+
 function getCorrection(greedyLogLikelihood: number, { score, languageScore }: Hypothesis): number {
   return Math.max(0, greedyLogLikelihood - (score - languageScore))
 }
 
-function readText(frames: Lattice, kind: FieldKind, expectedTexts?: readonly string[]): Reading[] {
+function readText(frames: Lattice, kind: FieldKind, options: DecodeOptions = {}): Reading[] {
   const lattice = mergeSymbols(frames, mapTextSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
-  return searchBeam(lattice, createTextState(kind, expectedTexts)).map((hypothesis) => ({
-    key: getComparisonKey(hypothesis.text),
-    score: hypothesis.score,
-    correction: getCorrection(greedyLogLikelihood, hypothesis),
-    getText: () =>
-      getEmittedText(restoreCharacters(frames, alignText(lattice, hypothesis.text))).trim(),
-  }))
+  const getPriorScore = (text: string) =>
+    (options.getColumnScore?.(text) ?? 0) +
+    (formatValue(text, kind).flagReason ? INVALID_VALUE_SCORE : 0)
+  return searchBeam(lattice, createTextState(kind, options.expectedTexts))
+    .map((hypothesis) => ({
+      key: getComparisonKey(hypothesis.text),
+      score: hypothesis.score + getPriorScore(hypothesis.text.trim()),
+      correction: getCorrection(greedyLogLikelihood, hypothesis),
+      getText: () =>
+        getEmittedText(restoreCharacters(frames, alignText(lattice, hypothesis.text))).trim(),
+    }))
+    .sort(compareScores)
 }
 
 const DIGIT_FIELDS = {
@@ -82,17 +103,12 @@ function readDistrict(frames: Lattice): Reading[] {
   const name = findComuna(written.key)
   const spellingScore = name ? 0 : UNLISTED_LETTER_SCORE * written.key.length
   const score = UNLISTED_DISTRICT_SCORE + spellingScore - written.correction
-  return [...listed, { ...written, key: name ?? written.key, score }].sort(
-    (first, second) => second.score - first.score,
-  )
+  return [...listed, { ...written, key: name ?? written.key, score }].sort(compareScores)
 }
 
 /** The candidate values of `kind` that `frames` may show. There is at least one; the best is first. */
-export function findReadings(
-  frames: Lattice,
-  kind: FieldKind,
-  expectedTexts?: readonly string[],
-): Reading[] {
+export function findReadings(frames: Lattice, kind: FieldKind, options: DecodeOptions): Reading[] {
+  if (options.keepsWrittenForm) return readText(frames, kind, options)
   if (kind === "phone" || kind === "rut") return readDigits(frames, kind)
-  return kind === "district" ? readDistrict(frames) : readText(frames, kind, expectedTexts)
+  return kind === "district" ? readDistrict(frames) : readText(frames, kind, options)
 }

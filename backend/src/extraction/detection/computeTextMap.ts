@@ -1,4 +1,5 @@
 import { type Bitmap, createBitmap, getBackgroundColor } from "../image/bitmap.ts"
+import { darkenInk } from "../image/darkenInk.ts"
 import { createTranslation } from "../image/homography.ts"
 import { warpBitmap } from "../image/warpBitmap.ts"
 import { type Detector, DETECTOR_SIZE_MULTIPLE } from "../inference/models.ts"
@@ -18,6 +19,7 @@ function roundUpToMultiple(length: number): number {
 export async function computeTextMap(image: Bitmap, detect: Detector): Promise<Bitmap> {
   const { width, height } = image
   const map = createBitmap(image)
+  const darkened = await darkenInk(image)
   const background = getBackgroundColor(image)
   const rowsPerTile = Math.ceil(height / Math.ceil((width * height) / MAX_TILE_PIXELS))
   for (let top = 0; top < height; top += rowsPerTile) {
@@ -28,7 +30,7 @@ export async function computeTextMap(image: Bitmap, detect: Detector): Promise<B
       width: roundUpToMultiple(width + 2 * BORDER),
       height: roundUpToMultiple(tileBottom - tileTop),
     }
-    const tile = warpBitmap(image, createTranslation(-BORDER, tileTop), size, background)
+    const tile = warpBitmap(darkened, createTranslation(-BORDER, tileTop), size, background)
     const tileMap = await detect(tile)
     for (let row = top; row < bottom; row++) {
       const start = (row - tileTop) * size.width + BORDER

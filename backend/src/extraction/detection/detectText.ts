@@ -1,6 +1,7 @@
 import { getHeight, getUnionBox, getWidth } from "../geometry.ts"
 import {
   type Bitmap,
+  convertToGray,
   getScaleForPixelCount,
   resizeBitmap,
   scaleSize,
@@ -20,12 +21,17 @@ import type { PageRaster } from "../types.ts"
 import { computeTextMap } from "./computeTextMap.ts"
 import { estimatePerspective } from "./estimatePerspective.ts"
 import { findTextRegions, type TextRegion } from "./findTextRegions.ts"
+import { extendRegions, joinRegions } from "./refineRegions.ts"
 import type { Survey } from "./surveyImage.ts"
 
 const RASTER_TEXT_HEIGHT = 24
 const MAX_RASTER_PIXELS = 4_000_000
-/** Smaller text than this, in survey pixels, is detected again on the raster. */
-const MIN_SURVEY_TEXT_HEIGHT = 14
+/** The detector fragments larger handwriting, and merges neighbouring lines of smaller text. */
+const DETECTION_TEXT_HEIGHT = 17
+/** Narrower handwriting looks more like print, and its words stay in one line. */
+const DETECTION_SQUEEZE = 0.8
+/** The survey's map is ignored when its text is smaller than this. */
+const MIN_SURVEY_TEXT_HEIGHT = 11
 
 interface PageFrame extends Size {
   /** Maps page coordinates to the pixels of the image. */
@@ -39,6 +45,14 @@ export interface DetectedPage extends PageFrame {
 
 function createResizing(from: Size, to: Size): Homography {
   return createScaling(to.width / from.width, to.height / from.height)
+}
+
+function resizeRegions(regions: readonly TextRegion[], from: Size, to: Size): TextRegion[] {
+  const slopeFactor = (to.height * from.width) / (from.height * to.width)
+  return regions.map(({ box, slope }) => ({
+    box: transformBox(createResizing(from, to), box),
+    slope: slope * slopeFactor,
+  }))
 }
 
 /** The frontal view at the image's resolution. In perspective, it ends well before the horizon. */
@@ -63,6 +77,13 @@ function getPageFrame(image: Size, survey: Survey): PageFrame {
   }
 }
 
+/** Averages `other` into `map`, so that text found at either scale stays above the threshold. */
+function blendMaps({ data }: Bitmap, other: Bitmap): void {
+  for (let index = 0; index < data.length; index++) {
+    data[index] = (data[index] + other.data[index]) >> 1
+  }
+}
+
 /** Rectifies the upright RGB `image` and locates its text lines. `survey` must have found text. */
 export async function detectText(
   image: Bitmap,
@@ -70,22 +91,23 @@ export async function detectText(
   detect: Detector,
 ): Promise<DetectedPage> {
   const frame = getPageFrame(image, survey)
-  const zoom = Math.max(1, RASTER_TEXT_HEIGHT / survey.textHeight)
-  const maxScale = getScaleForPixelCount(frame, MAX_RASTER_PIXELS)
-  const scale = Math.min(maxScale, (zoom * survey.map.width) / image.width)
-  const toPage = createScaling(1 / scale)
-  const rectify = (resized: Bitmap, background?: number[]) => {
-    const toResized = composeTransforms(toPage, frame.toImage, createResizing(image, resized))
-    return warpBitmap(resized, toResized, scaleSize(frame, scale), background)
+  const getScale = (textHeight: number) =>
+    Math.min(
+      getScaleForPixelCount(frame, MAX_RASTER_PIXELS),
+      (textHeight / survey.textHeight) * (survey.map.width / image.width),
+    )
+  const scale = getScale(Math.max(RASTER_TEXT_HEIGHT, survey.textHeight))
+  const rectify = (resized: Bitmap, size: Size, background?: number[]) => {
+    const toResized = [createResizing(size, frame), frame.toImage, createResizing(image, resized)]
+    return warpBitmap(resized, composeTransforms(...toResized), size, background)
   }
-  const raster = rectify(await resizeBitmap(image, scale))
-  const map =
-    survey.textHeight >= MIN_SURVEY_TEXT_HEIGHT
-      ? rectify(survey.map, [0])
-      : await computeTextMap(raster, detect)
-  const regions = findTextRegions(map).map((region) => ({
-    ...region,
-    box: transformBox(toPage, region.box),
-  }))
+  const raster = rectify(await resizeBitmap(image, scale), scaleSize(frame, scale))
+  const inputScale = getScale(DETECTION_TEXT_HEIGHT) / scale
+  const input = await resizeBitmap(raster, DETECTION_SQUEEZE * inputScale, inputScale)
+  const map = await computeTextMap(input, detect)
+  if (survey.textHeight >= MIN_SURVEY_TEXT_HEIGHT) blendMaps(map, rectify(survey.map, map, [0]))
+  const detected = resizeRegions(findTextRegions(map), map, raster)
+  const refined = extendRegions(joinRegions(detected), convertToGray(raster))
+  const regions = resizeRegions(refined, raster, frame)
   return { ...frame, raster: { ...raster, scale }, regions }
 }

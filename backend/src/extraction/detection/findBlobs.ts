@@ -3,6 +3,8 @@ import type { Box, Point } from "../types.ts"
 
 /** A 4-connected set of pixels, summarized by its moments. */
 export interface Blob {
+  /** The row-major index of each pixel. */
+  offsets: Int32Array
   box: Box
   area: number
   center: Point
@@ -35,6 +37,7 @@ function describeBlob(offsets: Int32Array, { data, width }: Bitmap): Blob {
   const area = offsets.length
   const [meanX, meanY] = [sums.x / area, sums.y / area]
   return {
+    offsets,
     box,
     area,
     center: { x: meanX + 0.5, y: meanY + 0.5 },
@@ -59,9 +62,9 @@ export function findBlobs(map: Bitmap, threshold: number): Blob[] {
   const blobs: Blob[] = []
   for (let seed = 0; seed < data.length; seed++) {
     if (data[seed] <= threshold || isVisited[seed]) continue
-    queueLength = 0
+    const start = queueLength
     enqueue(seed)
-    for (let head = 0; head < queueLength; head++) {
+    for (let head = start; head < queueLength; head++) {
       const offset = queue[head]
       const x = offset % width
       if (x > 0) enqueue(offset - 1)
@@ -69,7 +72,7 @@ export function findBlobs(map: Bitmap, threshold: number): Blob[] {
       if (offset >= width) enqueue(offset - width)
       if (offset + width < data.length) enqueue(offset + width)
     }
-    blobs.push(describeBlob(queue.subarray(0, queueLength), map))
+    blobs.push(describeBlob(queue.subarray(start, queueLength), map))
   }
   return blobs
 }

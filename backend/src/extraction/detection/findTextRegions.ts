@@ -1,15 +1,20 @@
-import { getCenterX, getWidth } from "../geometry.ts"
+import { getCenterX, getHeight, getWidth } from "../geometry.ts"
 import { type Bitmap, MAX_LEVEL } from "../image/bitmap.ts"
 import type { Box } from "../types.ts"
 import { type Blob, findBlobs } from "./findBlobs.ts"
 
-const CORE_THRESHOLD = 0.3 * MAX_LEVEL
-const MIN_MEAN_LEVEL = 0.5 * MAX_LEVEL
+const CORE_THRESHOLD = 0.2
+const MIN_MEAN_PROBABILITY = 0.33
 const MIN_CORE_AREA = 8
 /** The detector is trained on text polygons inset by this multiple of area / perimeter. */
 const INSET_RATIO = 0.64
 /** A shorter core, relative to its thickness, has no reliable direction. */
 export const MIN_ELONGATION = 4
+
+/** The spread of one line's core about its axis, as a standard deviation, is 0.29 thicknesses. */
+const MAX_SINGLE_LINE_SPREAD = 0.55
+/** A row this much narrower than rows both above and below it lies between two lines. */
+const MAX_BRIDGE_SHARE = 0.5
 
 /** A line of text: `box` rotated about its centre to the direction dy/dx = `slope`. */
 export interface TextRegion {
@@ -19,8 +24,8 @@ export interface TextRegion {
 
 /** The cores of text lines in the detector's probability map. */
 export function findTextCores(map: Bitmap): Blob[] {
-  return findBlobs(map, CORE_THRESHOLD).filter(
-    (blob) => blob.area >= MIN_CORE_AREA && blob.meanLevel >= MIN_MEAN_LEVEL,
+  return findBlobs(map, CORE_THRESHOLD * MAX_LEVEL).filter(
+    (blob) => blob.area >= MIN_CORE_AREA && blob.meanLevel >= MIN_MEAN_PROBABILITY * MAX_LEVEL,
   )
 }
 
@@ -47,7 +52,26 @@ function expandCore(core: Blob): TextRegion {
   return { box, slope }
 }
 
+function hasSeveralLines(core: Blob): boolean {
+  const spread = Math.sqrt(core.varianceY - core.covariance ** 2 / core.varianceX)
+  return spread > (MAX_SINGLE_LINE_SPREAD * core.area) / getWidth(core.box)
+}
+
+/** Cuts `core` in `map` along the rows where ascenders and descenders connect its lines. */
+function eraseBridges(core: Blob, map: Bitmap): void {
+  const getRow = (offset: number) => Math.floor(offset / map.width) - core.box.top
+  const widths = new Array<number>(getHeight(core.box)).fill(0)
+  for (const offset of core.offsets) widths[getRow(offset)]++
+  const isBridge = widths.map((width, row) => {
+    const lineWidth = Math.min(Math.max(...widths.slice(0, row)), Math.max(...widths.slice(row)))
+    return width < MAX_BRIDGE_SHARE * lineWidth
+  })
+  for (const offset of core.offsets) if (isBridge[getRow(offset)]) map.data[offset] = 0
+}
+
 /** The text lines in the probability map of a deskewed page, in the map's coordinates. */
 export function findTextRegions(map: Bitmap): TextRegion[] {
-  return findTextCores(map).map(expandCore)
+  const separated = { ...map, data: map.data.slice() }
+  for (const core of findTextCores(map).filter(hasSeveralLines)) eraseBridges(core, separated)
+  return findTextCores(separated).map(expandCore)
 }

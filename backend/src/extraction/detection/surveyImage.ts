@@ -12,12 +12,12 @@ import { computeTextMap } from "./computeTextMap.ts"
 import { type Blob, getPrincipalAxis } from "./findBlobs.ts"
 import { findTextCores, getCoreMargin, MIN_ELONGATION } from "./findTextRegions.ts"
 
-const SURVEY_PIXEL_COUNT = 300_000
+const SURVEY_PIXEL_COUNT = 150_000
 /** Keeps the text of a long screenshot legible. */
-const MIN_SHORT_SIDE = 400
+const MIN_SHORT_SIDE = 256
 /** With fewer lines than this, the text may have been too small, so the survey is repeated. */
 const MIN_CORE_COUNT = 3
-const RETRY_ZOOM = 2.5
+const RETRY_ZOOM = 3
 
 /** A low-resolution detection pass. Every length is in the pixels of `map`. */
 export interface Survey {
@@ -40,8 +40,9 @@ export function summarizeTextMap(map: Bitmap, gray: Bitmap): Survey {
   const axes = cores.map(getPrincipalAxis)
   const elongated = axes.filter((axis) => axis.length >= MIN_ELONGATION * axis.thickness)
   const horizontal = elongated.filter((axis) => Math.abs(axis.angle) < Math.PI / 4)
-  const heights = axes.map(
-    (axis) => axis.thickness + 2 * getCoreMargin(axis.length, axis.thickness),
+  // Long lines count more often, so that fragments and specks do not lower the median.
+  const heights = axes.flatMap(({ length, thickness }) =>
+    new Array<number>(Math.ceil(length)).fill(thickness + 2 * getCoreMargin(length, thickness)),
   )
   const getTotalLength = (lines: typeof axes) => sumBy(lines, (axis) => axis.length)
   return {

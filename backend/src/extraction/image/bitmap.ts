@@ -18,10 +18,10 @@ export function createBitmap({ width, height }: Size, channelCount: 1 | 3 = 1): 
   return { data: new Uint8Array(width * height * channelCount), width, height, channelCount }
 }
 
-export function scaleSize(size: Size, scale: number): Size {
+export function scaleSize(size: Size, scaleX: number, scaleY = scaleX): Size {
   return {
-    width: Math.max(1, Math.round(size.width * scale)),
-    height: Math.max(1, Math.round(size.height * scale)),
+    width: Math.max(1, Math.round(size.width * scaleX)),
+    height: Math.max(1, Math.round(size.height * scaleY)),
   }
 }
 
@@ -45,8 +45,12 @@ function openBitmap({ data, width, height, channelCount }: Bitmap): Sharp {
   return sharp(data, { raw: { width, height, channels: channelCount } })
 }
 
-export async function resizeBitmap(bitmap: Bitmap, scale: number): Promise<Bitmap> {
-  const { width, height } = scaleSize(bitmap, scale)
+export async function resizeBitmap(
+  bitmap: Bitmap,
+  scaleX: number,
+  scaleY = scaleX,
+): Promise<Bitmap> {
+  const { width, height } = scaleSize(bitmap, scaleX, scaleY)
   if (width === bitmap.width && height === bitmap.height) return bitmap
   const pipeline = openBitmap(bitmap).resize(width, height, { fit: "fill" })
   return renderBitmap(pipeline, bitmap.channelCount)
@@ -55,6 +59,10 @@ export async function resizeBitmap(bitmap: Bitmap, scale: number): Promise<Bitma
 export async function rotateBitmap(bitmap: Bitmap, rotation: Rotation): Promise<Bitmap> {
   if (rotation === 0) return bitmap
   return renderBitmap(openBitmap(bitmap).rotate(rotation), bitmap.channelCount)
+}
+
+export function blurBitmap(bitmap: Bitmap, sigma: number): Promise<Bitmap> {
+  return renderBitmap(openBitmap(bitmap).blur(sigma), bitmap.channelCount)
 }
 
 /** ITU-R BT.601 luma of an RGB bitmap, in 8-bit fixed point. */

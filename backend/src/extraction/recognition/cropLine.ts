@@ -1,18 +1,13 @@
 import type { TextRegion } from "../detection/findTextRegions.ts"
 import { getCenterX, getCenterY, getHeight, getWidth } from "../geometry.ts"
-import {
-  type Bitmap,
-  createBitmap,
-  getLevelQuantiles,
-  MAX_LEVEL,
-  scaleSize,
-} from "../image/bitmap.ts"
+import { type Bitmap, createBitmap, MAX_LEVEL, scaleSize } from "../image/bitmap.ts"
 import {
   composeTransforms,
   createScaling,
   createTranslation,
   type Homography,
 } from "../image/homography.ts"
+import { measureInkLevels } from "../image/inkLevels.ts"
 import { warpBitmap } from "../image/warpBitmap.ts"
 import { RECOGNIZER_HEIGHT } from "../inference/models.ts"
 import { clamp } from "../statistics.ts"
@@ -21,8 +16,6 @@ const WIDTH_MULTIPLE = 8
 const MIN_WIDTH = 32
 const MAX_WIDTH = 4096
 const MAX_SUPERSAMPLING = 4
-/** Fainter crops are not stretched to black and white, which would turn paper grain into ink. */
-const MIN_CONTRAST = 48
 
 export interface CropSource {
   gray: Bitmap
@@ -49,17 +42,9 @@ function averageBlocks(bitmap: Bitmap, blockSize: number): Bitmap {
 
 /** Maps the background to white and the ink, whether darker or lighter than it, to black. */
 function normalizeContrast(crop: Bitmap): Bitmap {
-  const [darkest, dark, median, light, lightest] = getLevelQuantiles(
-    crop.data,
-    [0.01, 0.2, 0.5, 0.8, 0.99],
-  )
-  const isLightText = lightest - median > median - darkest
-  const paper = isLightText ? dark : light
-  const range = isLightText
-    ? Math.max(MIN_CONTRAST, lightest - paper)
-    : -Math.max(MIN_CONTRAST, paper - darkest)
+  const { paper, contrast } = measureInkLevels(crop.data)
   const levels = new Uint8ClampedArray(MAX_LEVEL + 1).map(
-    (_, level) => MAX_LEVEL * (1 - (level - paper) / range),
+    (_, level) => MAX_LEVEL * (1 - (level - paper) / contrast),
   )
   const output = createBitmap(crop)
   for (let index = 0; index < crop.data.length; index++)
