@@ -1,0 +1,1 @@
+"""Trains the text line recognizer in backend/models/."""
