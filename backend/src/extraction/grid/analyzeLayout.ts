@@ -57,7 +57,7 @@ function createFragment(
   return { line, box, words: flatWords, xShift, needsReading, isSpanning: false }
 }
 
-function flattenRuling({ points }: Ruling, flatten: Flatten): Box {
+function flattenRuling(points: Ruling, flatten: Flatten): Box {
   const [start, middle, end] = [0, points.length >> 1, points.length - 1].map((index) =>
     flatten(points[index]),
   )
@@ -66,13 +66,23 @@ function flattenRuling({ points }: Ruling, flatten: Flatten): Box {
     : { left: middle.x, right: middle.x, top: start.y, bottom: end.y }
 }
 
+/** The detector can miss a whole column of lone characters at the side of a ruled table. */
+function widenToRulings(region: Box, verticalRulings: Ruling[]): Box {
+  const positions = verticalRulings.map(([{ x }]) => x)
+  return {
+    ...region,
+    left: Math.min(region.left, ...positions),
+    right: Math.max(region.right, ...positions),
+  }
+}
+
 /** Measures the rulings and ink of a page that has at least one line, and flattens them. */
 export function analyzeLayout(page: Page): Layout {
   const textHeight = getTextHeight(page.lines)
   const raster = createGrayRaster(page, textHeight)
   const allRulings = traceRulings(raster)
   const textRegion = getUnionBox(page.lines.map((line) => line.box))
-  const drawnRulings = removePaperPattern(allRulings, raster, textRegion)
+  const drawnRulings = removePaperPattern(allRulings, textRegion, textHeight)
   const mask = createInkMask(raster, allRulings)
 
   const lines = page.lines.filter(
@@ -81,7 +91,7 @@ export function analyzeLayout(page: Page): Layout {
   const { grownBoxes, unreadBoxes } = findInkBoxes(
     mask,
     lines.map(({ box }) => box),
-    textRegion,
+    widenToRulings(textRegion, drawnRulings.vertical),
     textHeight,
   )
   const flatten = fitFlattening([...grownBoxes, ...unreadBoxes], textRegion, allRulings, textHeight)

@@ -1,34 +1,45 @@
-import { getMean } from "../statistics.ts"
+import { sumBy } from "es-toolkit"
 import type { Page, TextLine } from "../types.ts"
-import { getCellText, trimGridRows } from "./gridCells.ts"
+import { filterColumns, getCellText, isCellFilled } from "./gridCells.ts"
 import type { Grid, GridCell, PendingRegion } from "./types.ts"
 
-/** Missed ink beside a cell's text is a stain unless it reads at least this clearly. */
-const MIN_ADDITION_PROBABILITY = 0.8
-/** A second reading is discarded when it is this much less clear than the first. */
-const MAX_PROBABILITY_LOSS = 0.15
+/** Stray ink is a stain unless its characters are on average at least this probable. */
+const MIN_CLEAR_PROBABILITY = 0.8
+/** A second reading replaces the first unless it keeps less than this share of its legibility. */
+const MIN_LEGIBILITY_SHARE = 0.7
+const MAX_MARK_LEGIBILITY = 1.8
 
-function getMeanProbability(spans: TextLine[]): number {
-  return getMean(spans.flatMap((span) => span.characters).map(({ probability }) => probability))
+/** The expected number of correctly read letters and digits. */
+function getLegibility(spans: TextLine[]): number {
+  const characters = spans.flatMap((span) => span.characters)
+  return sumBy(characters, ({ text, probability }) => (/[\p{L}\d]/u.test(text) ? probability : 0))
 }
 
 /** The spans that stand for `region` of `cell`, given its new `reading`. */
 function selectSpans(cell: GridCell, region: PendingRegion, reading: TextLine): TextLine[] {
-  const probability = getMeanProbability([reading])
-  const firstReading = region.spans.filter((span) => span.text !== "")
-  if (firstReading.length > 0) {
-    const isClear =
-      reading.text !== "" && probability >= getMeanProbability(firstReading) - MAX_PROBABILITY_LOSS
-    return isClear ? [reading] : firstReading
+  if (region.spans.some((span) => span.text !== "")) {
+    return getLegibility([reading]) > MIN_LEGIBILITY_SHARE * getLegibility(region.spans)
+      ? [reading]
+      : region.spans
   }
-  return getCellText(cell) === "" || probability >= MIN_ADDITION_PROBABILITY ? [reading] : []
+  const isClear = getLegibility([reading]) > MIN_CLEAR_PROBABILITY * reading.text.length
+  return isClear || getCellText(cell) === "" ? [reading] : []
+}
+
+/** False for the holes of a spiral binding and similar marks, which read as unclear characters. */
+function hasText(column: GridCell[]): boolean {
+  const spans = column.flatMap((cell) => cell.spans)
+  const characterCount = sumBy(spans, ({ text }) => Math.max(1, text.length))
+  return (
+    getLegibility(column[0].spans) > MIN_CLEAR_PROBABILITY ||
+    spans.some((span) => getLegibility([span]) > MAX_MARK_LEGIBILITY) ||
+    getLegibility(spans) > MIN_CLEAR_PROBABILITY * characterCount
+  )
 }
 
 /** Reads the ink that the detector missed or clipped, and the parts of lines that were split. */
 export async function completeGrid(page: Page, grid: Grid): Promise<Grid> {
-  const usedSpans = new Set(grid.rows.flat().flatMap((cell) => cell.spans))
-  const regions = grid.pendingRegions.filter(({ spans }) => usedSpans.has(spans[0]))
-  if (regions.length === 0) return grid
+  const regions = grid.pendingRegions
   const readings = await page.readRegions(regions.map(({ box }) => box))
   const regionIndexBySpan = new Map(
     regions.flatMap(({ spans }, index) => spans.map((span) => [span, index])),
@@ -44,9 +55,10 @@ export async function completeGrid(page: Page, grid: Grid): Promise<Grid> {
         : []
     }),
   })
+  const rows = grid.rows.map((row) => row.map(completeCell))
   return {
     ...grid,
-    rows: trimGridRows(grid.rows.map((row) => row.map(completeCell))),
+    rows: filterColumns(rows, hasText).filter((row) => row.some(isCellFilled)),
     pendingRegions: [],
   }
 }

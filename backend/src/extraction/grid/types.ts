@@ -22,12 +22,13 @@ export interface Fragment {
 /** For each column, its fragments in reading order. */
 export type FragmentRow = Fragment[][]
 
-/** A drawn or printed line in page coordinates. */
-export interface Ruling {
-  points: Point[]
-  /** Darkness relative to the paper, summed over the two darkest pixels across it: 0 to 2. */
+export interface RulingPoint extends Point {
+  /** Darkness relative to the paper, summed over the two darkest pixels across the line: 0 to 2. */
   contrast: number
 }
+
+/** A drawn or printed line in page coordinates, from left to right or from top to bottom. */
+export type Ruling = RulingPoint[]
 
 export interface ByDirection<Value> {
   horizontal: Value

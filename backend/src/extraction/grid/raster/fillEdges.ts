@@ -1,13 +1,16 @@
 import { range } from "es-toolkit"
 import { getCenterY } from "../../geometry.ts"
-import { clamp, getMedian } from "../../statistics.ts"
+import { clamp, getQuantile } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import { getPixelBox, type GrayRaster } from "./grayRaster.ts"
 
 /** The faintest common stripes differ from the paper by about 3%. */
 const MIN_EDGE_CONTRAST = 0.025
-/** A fill changes within this many pixels. A shadow changes more slowly. */
-const EDGE_WIDTH = 3
+/** Beside a fill edge, nearly all samples are close to one of two levels. A shadow is gradual. */
+const MIN_PLATEAU_SHARE = 0.8
+const PLATEAU_TOLERANCE = 0.2
+/** High enough to ignore a ruling among the samples. */
+const PAPER_QUANTILE = 0.65
 /** The paper is sampled this many pixels to the left and to the right of the text. */
 const SAMPLE_OFFSETS = [1, 2, 3, 4, 5]
 
@@ -23,13 +26,19 @@ export function hasFillEdge(raster: GrayRaster, upper: Box, lower: Box): boolean
     clamp(x, 0, raster.width - 1),
   )
   const levels = range(top, bottom).map((y) =>
-    getMedian(columns.map((x) => raster.data[y * raster.width + x])),
+    getQuantile(
+      columns.map((x) => raster.data[y * raster.width + x]),
+      PAPER_QUANTILE,
+    ),
   )
   const [first, last] = [levels[0], levels[levels.length - 1]]
-  const minStep = MIN_EDGE_CONTRAST * Math.max(first, last)
-  const direction = Math.sign(last - first)
+  const step = Math.abs(last - first)
+  const plateauLevels = levels.filter(
+    (level) =>
+      Math.min(Math.abs(level - first), Math.abs(level - last)) <= PLATEAU_TOLERANCE * step,
+  )
   return (
-    Math.abs(last - first) > minStep &&
-    levels.slice(EDGE_WIDTH).some((level, index) => direction * (level - levels[index]) > minStep)
+    step > MIN_EDGE_CONTRAST * Math.max(first, last) &&
+    plateauLevels.length >= MIN_PLATEAU_SHARE * levels.length
   )
 }

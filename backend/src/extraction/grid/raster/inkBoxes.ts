@@ -19,7 +19,7 @@ const MAX_INK_HEIGHT = 1.9
 const MIN_UNREAD_HEIGHT = 0.38
 const MAX_CHARACTER_GAP = 0.6
 const MAX_VERTICAL_GROWTH = 0.3
-const SEARCH_MARGIN = 1
+const SEARCH_MARGIN = 0.8
 
 /** A stroke belongs to the line whose box covers at least this share of the stroke's box. */
 const MIN_OWNED_SHARE = 0.3

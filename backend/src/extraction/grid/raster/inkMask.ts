@@ -61,13 +61,13 @@ function eraseRuling(
   const [alongStride, acrossStride, length] = isHorizontal ? [1, width, width] : [width, 1, height]
   const maxThickness = Math.ceil(MAX_RULING_THICKNESS * textHeight)
   const extension = Math.round(RULING_END_EXTENSION * textHeight)
-  const points = ruling.points.map(({ x, y }) => ({
+  const points = ruling.map(({ x, y }) => ({
     along: Math.floor((isHorizontal ? x : y) * scale),
     across: Math.floor((isHorizontal ? y : x) * scale),
   }))
   points.forEach((point, index) => {
-    const start = index === 0 ? Math.max(0, point.along - extension) : point.along
-    const end = Math.min(length, points.at(index + 1)?.along ?? point.along + extension)
+    const start = Math.max(points[index - 1]?.along ?? 0, point.along - extension)
+    const end = Math.min(points[index + 1]?.along ?? length, length, point.along + extension)
     for (let along = start; along < end; along++) {
       for (let across = point.across - 1; across <= point.across + 1; across++) {
         eraseThinRun(mask, along * alongStride + across * acrossStride, acrossStride, maxThickness)
@@ -79,9 +79,9 @@ function eraseRuling(
 export function createInkMask(raster: GrayRaster, rulings: ByDirection<Ruling[]>): InkMask {
   const data = thresholdRaster(raster)
   // A much fainter line leaves no ink in the mask, so erasing along it would only damage text.
-  const isDark = (ruling: Ruling) =>
-    2 * ruling.contrast > MIN_RELATIVE_CONTRAST * raster.textContrast
-  for (const ruling of rulings.horizontal.filter(isDark)) eraseRuling(data, raster, ruling, true)
-  for (const ruling of rulings.vertical.filter(isDark)) eraseRuling(data, raster, ruling, false)
+  const selectDarkPoints = (ruling: Ruling) =>
+    ruling.filter(({ contrast }) => contrast > MIN_RELATIVE_CONTRAST * raster.textContrast)
+  for (const ruling of rulings.horizontal) eraseRuling(data, raster, selectDarkPoints(ruling), true)
+  for (const ruling of rulings.vertical) eraseRuling(data, raster, selectDarkPoints(ruling), false)
   return { ...raster, data }
 }

@@ -1,4 +1,5 @@
-import { groupBy, partition } from "es-toolkit"
+import { groupBy } from "es-toolkit"
+import { padBox } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import type { ByDirection, Ruling } from "../types.ts"
@@ -13,12 +14,22 @@ const MAX_SQUARE_SIZE = 2.4
 const MIN_DRAWN_CONTRAST_RATIO = 1.6
 /** The paper's lines are at least this share of all traced length. */
 const PATTERN_QUANTILE = 0.3
-/** Lined paper goes on above or below the text for more lines than a table's frame has. */
-const MIN_UNUSED_LINE_COUNT = 3
+/** Lined paper goes on beyond this many text heights from the text, and a table's frame does not. */
+const MAX_FRAME_DISTANCE = 1.2
+const MIN_DRAWN_ROW_RULING_COUNT = 3
+/** In points of a ruling, each about 0.4 text heights long. */
+const SMOOTHING_RADIUS = 3
+const MIN_DRAWN_LENGTH = 7
 const MAX_MARGIN_LINE_COUNT = 2
 
+function getContrast(ruling: Ruling): number {
+  return getMedian(ruling.map(({ contrast }) => contrast))
+}
+
 function getMaxPatternContrast(rulings: Ruling[]): number {
-  const contrasts = rulings.flatMap(({ points, contrast }) => points.map(() => contrast))
+  const contrasts = rulings.flatMap((ruling) =>
+    Array<number>(ruling.length).fill(getContrast(ruling)),
+  )
   return MIN_DRAWN_CONTRAST_RATIO * getQuantile(contrasts, PATTERN_QUANTILE)
 }
 
@@ -26,7 +37,7 @@ function getMaxPatternContrast(rulings: Ruling[]): number {
 function getRegularSpacing(rulings: Ruling[], axis: "x" | "y"): number {
   if (rulings.length < MIN_PATTERN_LINE_COUNT) return Infinity
   const lengthAxis = axis === "x" ? "y" : "x"
-  const points = rulings.flatMap((ruling) => ruling.points)
+  const points = rulings.flat()
   const spacings = Object.values(groupBy(points, (point) => Math.round(point[lengthAxis]))).flatMap(
     (strip) => {
       const positions = strip.map((point) => point[axis]).sort((first, second) => first - second)
@@ -40,25 +51,43 @@ function getRegularSpacing(rulings: Ruling[], axis: "x" | "y"): number {
   return regularCount > MIN_REGULAR_SPACING_SHARE * spacings.length ? spacing : Infinity
 }
 
+/** The stretches of `ruling` that a pen has darkened. People draw along the paper's own lines. */
+function findDrawnParts(ruling: Ruling, maxPatternContrast: number): Ruling[] {
+  const parts: Ruling[] = [[]]
+  ruling.forEach((point, index) => {
+    const nearPoints = ruling.slice(
+      Math.max(0, index - SMOOTHING_RADIUS),
+      index + SMOOTHING_RADIUS + 1,
+    )
+    const darkPoints = nearPoints.filter(({ contrast }) => contrast > maxPatternContrast)
+    if (2 * darkPoints.length > nearPoints.length) parts[parts.length - 1].push(point)
+    else parts.push([])
+  })
+  return parts.filter((part) => part.length >= MIN_DRAWN_LENGTH)
+}
+
 /** Removes the printed lines of squared and lined paper, which say nothing about the table. */
 export function removePaperPattern(
   { horizontal, vertical }: ByDirection<Ruling[]>,
-  { textHeight, scale }: GrayRaster,
   textRegion: Box,
+  textHeight: number,
 ): ByDirection<Ruling[]> {
-  const isSquared = getRegularSpacing(vertical, "x") * scale < MAX_SQUARE_SIZE * textHeight
+  const isSquared = getRegularSpacing(vertical, "x") < MAX_SQUARE_SIZE * textHeight
   const maxContrast = getMaxPatternContrast(isSquared ? vertical : horizontal)
-  const isDrawn = (ruling: Ruling) => ruling.contrast > maxContrast
-  const [drawn, faint] = partition(horizontal, isDrawn)
-  if (isSquared) return { horizontal: drawn, vertical: vertical.filter(isDrawn) }
+  const selectDrawn = (rulings: Ruling[]) =>
+    rulings.flatMap((ruling) => findDrawnParts(ruling, maxContrast))
+  const drawn = selectDrawn(horizontal)
+  if (isSquared) return { horizontal: drawn, vertical: selectDrawn(vertical) }
 
-  const unusedLines = faint.filter(({ points }) =>
-    points.every(({ y }) => y < textRegion.top || y > textRegion.bottom),
+  const frame = padBox(textRegion, MAX_FRAME_DISTANCE * textHeight)
+  const hasUnusedLines = horizontal.some((ruling) =>
+    ruling.every(({ y }) => y < frame.top || y > frame.bottom),
   )
-  const isLined =
-    unusedLines.length >= MIN_UNUSED_LINE_COUNT && Number.isFinite(getRegularSpacing(faint, "y"))
   // The empty rows of a form or a spreadsheet look alike, but have column rulings as faint.
-  const hasFaintColumns =
-    vertical.filter((ruling) => !isDrawn(ruling)).length > MAX_MARGIN_LINE_COUNT
-  return { horizontal: isLined && !hasFaintColumns ? drawn : horizontal, vertical }
+  const faintVertical = vertical.filter((ruling) => getContrast(ruling) <= maxContrast)
+  const isLined =
+    (hasUnusedLines || drawn.length >= MIN_DRAWN_ROW_RULING_COUNT) &&
+    faintVertical.length <= MAX_MARGIN_LINE_COUNT &&
+    Number.isFinite(getRegularSpacing(horizontal, "y"))
+  return { horizontal: isLined ? drawn : horizontal, vertical }
 }

@@ -1,4 +1,3 @@
-import { getMedian } from "../../statistics.ts"
 import type { ByDirection, Ruling } from "../types.ts"
 import type { GrayRaster } from "./grayRaster.ts"
 
@@ -100,18 +99,17 @@ export function traceRulings(raster: GrayRaster): ByDirection<Ruling[]> {
     const ridges = profiles[direction].flatMap((profile, index) =>
       findRidges(profile, index, radius),
     )
-    const getPoint = ({ stripIndex, position }: Ridge) => {
+    const getPoint = ({ stripIndex, position, contrast }: Ridge) => {
       const along = ((stripIndex + 0.5) * stripLength) / scale
       const across = (position + 0.5) / scale
-      return direction === "horizontal" ? { x: along, y: across } : { x: across, y: along }
+      return direction === "horizontal"
+        ? { x: along, y: across, contrast }
+        : { x: across, y: along, contrast }
     }
     return linkRidges(ridges, countStrips(MAX_INTERRUPTION))
       .map((chain) => trimChain(chain, countStrips(MIN_UNBROKEN_LENGTH)))
       .filter((chain) => chain.length >= countStrips(MIN_LENGTH))
-      .map((chain) => ({
-        points: chain.map(getPoint),
-        contrast: getMedian(chain.map((ridge) => ridge.contrast)),
-      }))
+      .map((chain) => chain.map(getPoint))
   }
   return { horizontal: traceDirection("horizontal"), vertical: traceDirection("vertical") }
 }

@@ -1,10 +1,10 @@
 import { maxBy } from "es-toolkit"
 import { getCenterX, getCenterY } from "../../geometry.ts"
-import { sliceLineByX } from "../../textLine.ts"
+
 import { isNumericText } from "../content/valueTypes.ts"
 import { containsPosition, getGaps, getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow, Interval } from "../types.ts"
-import { countFilledCells } from "./fragments.ts"
+import { countFilledCells, sliceFragment } from "./fragments.ts"
 import { hasColumnGap, isRuledAt, type Separator } from "./separators.ts"
 
 // Lengths are in text heights.
@@ -37,20 +37,6 @@ function findCut(
 
 function spansSeparator({ box }: Fragment, { x }: Separator, textHeight: number): boolean {
   return Math.min(x - box.left, box.right - x) > MAX_OVERFLOW * textHeight
-}
-
-function sliceFragment(fragment: Fragment, start: number, end: number): Fragment[] {
-  const words = fragment.words
-    .map(({ left, right }) => ({ left: Math.max(left, start), right: Math.min(right, end) }))
-    .filter((word) => getLength(word) > 0)
-  if (words.length === 0) return []
-  const [left, right] = [words[0].left, words[words.length - 1].right]
-  const { xShift } = fragment
-  const line = {
-    ...sliceLineByX(fragment.line, start - xShift, end - xShift),
-    box: { ...fragment.line.box, left: left - xShift, right: right - xShift },
-  }
-  return [{ ...fragment, line, words, box: { ...fragment.box, left, right }, needsReading: true }]
 }
 
 function splitFragment(

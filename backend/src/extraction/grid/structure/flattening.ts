@@ -22,7 +22,7 @@ function getRulingPairs(rulings: Ruling[], bounds: Box): LevelPair[] {
   const isInside = ({ x, y }: Point) =>
     x >= bounds.left && x <= bounds.right && y >= bounds.top && y <= bounds.bottom
   return rulings.flatMap((ruling) => {
-    const points = ruling.points.filter(isInside)
+    const points = ruling.filter(isInside)
     const step = Math.max(POINTS_PER_RULING, Math.floor(points.length / POINTS_PER_RULING))
     const samples = points.filter((_, index) => index % step === 0)
     return windowed(samples, 2).map(([start, end]): LevelPair => [start, end])

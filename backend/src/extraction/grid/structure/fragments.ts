@@ -1,3 +1,7 @@
+import { getCenterX, getUnionBox } from "../../geometry.ts"
+import { sliceLineByX } from "../../textLine.ts"
+import type { Box } from "../../types.ts"
+import { getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow } from "../types.ts"
 
 const MIN_LONE_CHARACTER_PROBABILITY = 0.9
@@ -31,4 +35,27 @@ export function hasSpanningText(row: FragmentRow): boolean {
 /** Appends each cell of `lower` to the cell above it. */
 export function joinRows(upper: FragmentRow, lower: FragmentRow): FragmentRow {
   return upper.map((cell, index) => [...cell, ...lower[index]])
+}
+
+export function getFragmentBox(fragments: Fragment[]): Box {
+  return getUnionBox(fragments.map(({ box }) => box))
+}
+
+/** The part of `fragment` between the flattened x positions `start` and `end`, if it has ink. */
+export function sliceFragment(fragment: Fragment, start: number, end: number): Fragment[] {
+  const words = fragment.words
+    .map(({ left, right }) => ({ left: Math.max(left, start), right: Math.min(right, end) }))
+    .filter((word) => getLength(word) > 0)
+  if (words.length === 0) return []
+  const { line, xShift } = fragment
+  const box = { ...fragment.box, left: words[0].left, right: words[words.length - 1].right }
+  const drop = (line.slope ?? 0) * (getCenterX(box) - getCenterX(fragment.box))
+  const pageBox = {
+    left: box.left - xShift,
+    top: line.box.top + drop,
+    right: box.right - xShift,
+    bottom: line.box.bottom + drop,
+  }
+  const slice = sliceLineByX(line, start - xShift, end - xShift)
+  return [{ ...fragment, line: { ...slice, box: pageBox }, words, box, needsReading: true }]
 }

@@ -16,8 +16,10 @@ const VERY_TIGHT_DISTANCE_SHARE = 0.72
 const MAX_DISTANCE_SHARE = 1.15
 
 const MAX_SPARSE_FILLED_SHARE = 0.5
-/** Rulings that leave more than this share of the lines in one band do not mark each row. */
+/** Rulings that leave more than this share of the lines, well filled, in one band do not mark each row. */
 const MAX_BAND_SHARE = 0.6
+
+type LineKind = "newRow" | "wrapped" | "probablyWrapped"
 
 function areDisjoint(first: FragmentRow, second: FragmentRow): boolean {
   return first.every((cell, index) => cell.length === 0 || second[index].length === 0)
@@ -52,15 +54,16 @@ function joinRowsWhere(rows: FragmentRow[], shouldJoin: (index: number) => boole
 
 /** Whether rulings or stripes mark each row, so that their absence marks a wrapped line. */
 function areRowsDrawn(boundaries: RowBoundary[]): boolean {
-  const drawnIndexes = boundaries.flatMap(({ isDrawn }, index) => (isDrawn ? index : []))
-  const bandSizes = [...drawnIndexes, boundaries.length].map(
-    (end, index) => end - (drawnIndexes[index - 1] ?? -1),
-  )
+  const bandSizes = [1]
+  for (const { isDrawn, filledShare } of boundaries) {
+    if (isDrawn) bandSizes.push(1)
+    else if (filledShare > MAX_SPARSE_FILLED_SHARE) bandSizes[bandSizes.length - 1]++
+  }
   const undrawnRowCount = boundaries.filter(
     ({ isDrawn, isCertain, resemblesNewRow }) => !isDrawn && (isCertain || resemblesNewRow),
   ).length
   return (
-    drawnIndexes.length >= Math.max(2, 2 * undrawnRowCount) &&
+    bandSizes.length > Math.max(2, 2 * undrawnRowCount) &&
     Math.max(...bandSizes) <= MAX_BAND_SHARE * (boundaries.length + 1)
   )
 }
@@ -75,7 +78,11 @@ function getRowDistance(boundaries: RowBoundary[]): number {
     : getQuantile(getDistances(boundaries), 0.6)
 }
 
-function classifyBoundary(boundary: RowBoundary, rowDistance: number, rowsAreDrawn: boolean) {
+function classifyBoundary(
+  boundary: RowBoundary,
+  { rowDistance, rowsAreDrawn }: { rowDistance: number; rowsAreDrawn: boolean },
+  followsWrappedLine: boolean,
+): LineKind {
   const { distance, resemblesNewRow, canWrap, filledShare } = boundary
   if (boundary.isDrawn || boundary.isCertain || distance > MAX_LINE_DISTANCE) return "newRow"
   const isTight = distance < TIGHT_DISTANCE_SHARE * rowDistance
@@ -83,9 +90,12 @@ function classifyBoundary(boundary: RowBoundary, rowDistance: number, rowsAreDra
   if (!canWrap) return "newRow"
   if (isTight && filledShare < 1) return "wrapped"
   if (distance < VERY_TIGHT_DISTANCE_SHARE * rowDistance) return "probablyWrapped"
-  const isSparseTail =
-    boundary.startsInLowerCase && filledShare <= MAX_SPARSE_FILLED_SHARE && boundary.isSubset
-  return isSparseTail && distance < MAX_DISTANCE_SHARE * rowDistance ? "probablyWrapped" : "newRow"
+  const isTail =
+    boundary.continuesPhrases &&
+    (boundary.isSparserBelow || followsWrappedLine) &&
+    filledShare <= MAX_SPARSE_FILLED_SHARE &&
+    distance < MAX_DISTANCE_SHARE * rowDistance
+  return isTail ? "probablyWrapped" : "newRow"
 }
 
 /** Counts the leading rows that have words, and no number, above several numeric columns. */
@@ -114,13 +124,17 @@ function markUncertain(row: FragmentRow): FragmentRow {
 export function joinWrappedRows(textRows: FragmentRow[], layout: Layout): FragmentRow[] {
   const rows = joinStaggeredRows(textRows, layout.textHeight)
   const boundaries = measureBoundaries(rows, layout)
-  const [rowDistance, rowsAreDrawn] = [getRowDistance(boundaries), areRowsDrawn(boundaries)]
+  const style = { rowDistance: getRowDistance(boundaries), rowsAreDrawn: areRowsDrawn(boundaries) }
   const headerLineCount = countHeaderLines(rows, boundaries)
-  const kinds = boundaries.map((boundary, index) =>
-    index + 1 < headerLineCount ? "wrapped" : classifyBoundary(boundary, rowDistance, rowsAreDrawn),
-  )
+  const kinds: LineKind[] = ["newRow"]
+  for (const boundary of boundaries) {
+    const isHeaderLine = kinds.length < headerLineCount
+    kinds.push(
+      isHeaderLine ? "wrapped" : classifyBoundary(boundary, style, kinds.at(-1) !== "newRow"),
+    )
+  }
   const markedRows = rows.map((row, index) =>
-    kinds[index - 1] === "probablyWrapped" ? markUncertain(row) : row,
+    kinds[index] === "probablyWrapped" ? markUncertain(row) : row,
   )
-  return joinRowsWhere(markedRows, (index) => kinds[index] !== "newRow")
+  return joinRowsWhere(markedRows, (index) => kinds[index + 1] !== "newRow")
 }

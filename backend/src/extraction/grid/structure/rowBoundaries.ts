@@ -1,10 +1,10 @@
 import { sumBy } from "es-toolkit"
-import { getCenterY, getHorizontalOverlap, getUnionBox, getWidth } from "../../geometry.ts"
+import { getCenterY, getHorizontalOverlap, getWidth } from "../../geometry.ts"
 import { getMean } from "../../statistics.ts"
 import { isNumericText } from "../content/valueTypes.ts"
 import { getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow, Layout } from "../types.ts"
-import { countFilledCells, getFragmentText, hasSpanningText } from "./fragments.ts"
+import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
 import { getRowCenter, groupTextRows } from "./textRows.ts"
 
 /** The evidence on whether a row of text continues the cells above it. */
@@ -19,9 +19,9 @@ export interface RowBoundary {
   resemblesNewRow: boolean
   /** In each shared column, the first word below would not have fitted on the line above. */
   canWrap: boolean
-  startsInLowerCase: boolean
-  /** Each cell below has text above it, and some cell above has none below it. */
-  isSubset: boolean
+  /** Each cell below is under a phrase, and one of them starts in lower case. */
+  continuesPhrases: boolean
+  isSparserBelow: boolean
   /** The share of the columns that the sparser of the two rows fills. */
   filledShare: number
 }
@@ -38,10 +38,6 @@ interface LinePair {
   columnWidth: number
 }
 
-function getBox(fragments: Fragment[]) {
-  return getUnionBox(fragments.map(({ box }) => box))
-}
-
 function areSeparateNumbers({ upper, lower }: LinePair): boolean {
   const [upperText, lowerText] = [getFragmentText(upper), getFragmentText(lower)]
   const isTail =
@@ -52,7 +48,7 @@ function areSeparateNumbers({ upper, lower }: LinePair): boolean {
 function hasRulingBetween(upper: Fragment[], lower: Fragment[], layout: Layout): boolean {
   const top = Math.max(...upper.map(({ box }) => getCenterY(box)))
   const bottom = Math.min(...lower.map(({ box }) => getCenterY(box)))
-  const bounds = getBox([...upper, ...lower])
+  const bounds = getFragmentBox([...upper, ...lower])
   const ruledWidth = sumBy(layout.rulings.horizontal, (ruling) =>
     ruling.top > top && ruling.top < bottom ? Math.max(0, getHorizontalOverlap(ruling, bounds)) : 0,
   )
@@ -71,7 +67,7 @@ function measureBoundary(
   lowerRow: FragmentRow,
   columnWidths: number[],
   layout: Layout,
-): RowBoundary {
+) {
   const { textHeight } = layout
   const pairs = columnWidths.flatMap((columnWidth, index) => {
     const upper = groupTextRows(upperRow[index], textHeight).at(-1)
@@ -85,20 +81,23 @@ function measureBoundary(
     (distance) => distance < Math.min(...distances) + textHeight / 2,
   )
   const overflowsColumn = ({ upper, lower, columnWidth }: LinePair) =>
-    getWidth(getBox(upper)) + SPACE_WIDTH * textHeight + getLength(lower[0].words[0]) > columnWidth
+    getWidth(getFragmentBox(upper)) + SPACE_WIDTH * textHeight + getLength(lower[0].words[0]) >
+    columnWidth
   const startsInLowerCase = pairs.some(({ lower }) => /^[\p{Ll}(]/u.test(getFragmentText(lower)))
   const filledCount = countFilledCells(lowerRow)
   return {
     distance: getMean(nearDistances) / textHeight,
-    isDrawn:
-      hasRulingBetween(upperRow.flat(), lowerRow.flat(), layout) ||
-      hasFillEdgeBetween(pairs, layout),
+    hasRuling: hasRulingBetween(upperRow.flat(), lowerRow.flat(), layout),
+    hasFillEdge: hasFillEdgeBetween(pairs, layout),
     isCertain:
       pairs.some(areSeparateNumbers) || hasSpanningText(upperRow) || hasSpanningText(lowerRow),
     resemblesNewRow: filledCount >= Math.max(2, countFilledCells(upperRow)) && !startsInLowerCase,
     canWrap: pairs.length > 0 && pairs.every(overflowsColumn),
-    startsInLowerCase,
-    isSubset: pairs.length === filledCount && filledCount < countFilledCells(upperRow),
+    continuesPhrases:
+      startsInLowerCase &&
+      pairs.length === filledCount &&
+      pairs.every(({ upper }) => getFragmentText(upper).includes(" ")),
+    isSparserBelow: filledCount < countFilledCells(upperRow),
     filledShare: Math.min(filledCount, countFilledCells(upperRow)) / lowerRow.length,
   }
 }
@@ -109,8 +108,20 @@ export function measureBoundaries(rows: FragmentRow[], layout: Layout): RowBound
   const columnWidths = rows[0].map((_, index) =>
     Math.max(
       0,
-      ...regularRows.map((row) => (row[index].length > 0 ? getWidth(getBox(row[index])) : 0)),
+      ...regularRows.map((row) =>
+        row[index].length > 0 ? getWidth(getFragmentBox(row[index])) : 0,
+      ),
     ),
   )
-  return rows.slice(1).map((row, index) => measureBoundary(rows[index], row, columnWidths, layout))
+  const boundaries = rows
+    .slice(1)
+    .map((row, index) => measureBoundary(rows[index], row, columnWidths, layout))
+  // Where rulings mark the rows, an occasional change of fill is a shadow.
+  const isStriped =
+    2 * boundaries.filter(({ hasFillEdge }) => hasFillEdge).length >
+    boundaries.filter(({ hasRuling }) => hasRuling).length
+  return boundaries.map(({ hasRuling, hasFillEdge, ...boundary }) => ({
+    ...boundary,
+    isDrawn: hasRuling || (isStriped && hasFillEdge),
+  }))
 }

@@ -1,19 +1,19 @@
-import { getUnionBox } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
 import type { FragmentRow } from "../types.ts"
-import { countFilledCells, getFragmentText, hasSpanningText } from "./fragments.ts"
-import { findSpreadsheetRange } from "./spreadsheet.ts"
+import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
 
 /** A full row fills at least this share of the cells that a typical row fills. */
 const MIN_FULL_ROW_SHARE = 0.6
 /** A header is looked for below at most this many full rows, such as those of a letterhead. */
 const MAX_PREAMBLE_ROW_COUNT = 4
-/** How much a row that runs across the columns counts against a completely filled one. */
-const SPANNING_ROW_SCORE = -0.35
+// Evidence that leading rows are prose. A completely filled row scores 1.
+const SPANNING_ROW_SCORE = -0.6
+const WIDE_GAP_SCORE = -0.55
 
 // Gaps are in text heights, beyond the usual gap between rows.
 const MAX_ADJACENT_GAP = 0.25
+const MIN_WIDE_GAP = 0.6
 const MAX_TRAILING_GAP = 2.5
 
 interface RowSummary {
@@ -37,7 +37,7 @@ function summarizeRows(rows: FragmentRow[], textHeight: number): RowSummary[] {
     filledCounts.filter((count) => count > 1),
     0.75,
   )
-  const boxes = rows.map((row) => getUnionBox(row.flat().map(({ box }) => box)))
+  const boxes = rows.map((row) => getFragmentBox(row.flat()))
   const gaps = boxes.slice(1).map((box, index) => (box.top - boxes[index].bottom) / textHeight)
   const usualGap = getMedian(gaps)
   return rows.map((row, index) => {
@@ -67,8 +67,10 @@ function skipProse(rows: RowSummary[]): number {
       0,
       rows.findLastIndex((row) => row.isRegular),
     )
-    .forEach(({ score }, index) => {
-      total += score
+    .forEach(({ score, isRegular }, index) => {
+      const isSetApart =
+        !isRegular && Math.max(rows[index].gapAbove, rows[index + 1].gapAbove) > MIN_WIDE_GAP
+      total += score + (isSetApart && index > 0 ? WIDE_GAP_SCORE : 0)
       if (total < 0) [start, total] = [index + 1, 0]
     })
   return start
@@ -95,8 +97,6 @@ export function findTableRange(
   rows: FragmentRow[],
   textHeight: number,
 ): [start: number, end: number] {
-  const spreadsheetRange = findSpreadsheetRange(rows.map((row) => row.map(getFragmentText)))
-  if (spreadsheetRange) return spreadsheetRange
   const summaries = summarizeRows(rows, textHeight)
   const lastRegularIndex = summaries.findLastIndex((row) => row.isRegular)
   if (lastRegularIndex === -1) return [0, rows.length]

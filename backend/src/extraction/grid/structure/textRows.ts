@@ -9,8 +9,12 @@ export function getRowCenter(row: readonly { box: Box }[]): number {
   return meanBy(row, ({ box }) => getCenterY(box))
 }
 
-function areStacked(first: Box, second: Box): boolean {
-  return 2 * getHorizontalOverlap(first, second) > Math.min(getWidth(first), getWidth(second))
+/** Whether `lower` is another line below `upper`, and not a second box around the same ink. */
+function areStacked(upper: Box, lower: Box): boolean {
+  return (
+    getCenterY(lower) > upper.bottom &&
+    2 * getHorizontalOverlap(upper, lower) > Math.min(getWidth(upper), getWidth(lower))
+  )
 }
 
 /** Groups items that share a baseline, from top to bottom and from left to right. */

@@ -1,0 +1,58 @@
+import { sumBy } from "es-toolkit"
+import { foldLetters } from "../../decoding/normalization.ts"
+
+/** A format is the column's rule when at least this many and this share of the others have it. */
+const MIN_RULE_COUNT = 3
+const MIN_RULE_SHARE = 0.8
+
+/** "$12.500" gives "$99.999". */
+function getExactFormat(text: string): string {
+  return text.replace(/\d/g, "9").replace(/\p{L}+( \p{L}+)*/gu, "a")
+}
+
+/** "$12.500" and "$800" give "$9"; "12,5 kg" gives "9.9 a". */
+function getLooseFormat(text: string): string {
+  return getExactFormat(text)
+    .replace(/(?<!9)9{1,3}([.,]999)+(?!9)|9+/g, "9")
+    .replaceAll(",", ".")
+}
+
+/** A reading scores log(1 + weight * count) for the `count` other cells that share a feature. */
+const FEATURES = [
+  { getKey: getLooseFormat, weight: 4 },
+  { getKey: getExactFormat, weight: 1 },
+  { getKey: foldLetters, weight: 1 },
+]
+
+/** What the other cells of a column suggest about the cell whose first reading is `ownText`. */
+export interface ColumnProfile {
+  getScore(text: string, ownText: string): number
+  /** Whether `text` departs from a numeric format that nearly all other cells have. */
+  breaksFormat(text: string): boolean
+}
+
+function countKeys(texts: string[], getKey: (text: string) => string): Map<string, number> {
+  const counts = new Map<string, number>()
+  for (const key of texts.map(getKey)) counts.set(key, (counts.get(key) ?? 0) + 1)
+  return counts
+}
+
+export function createColumnProfile(texts: readonly string[]): ColumnProfile {
+  const values = texts.filter(Boolean)
+  const features = FEATURES.map((feature) => ({
+    ...feature,
+    counts: countKeys(values, feature.getKey),
+  }))
+  const minRuleCount = Math.max(MIN_RULE_COUNT, MIN_RULE_SHARE * (values.length - 1))
+  const rule = [...countKeys(values, getLooseFormat)].find(
+    ([format, count]) => count >= minRuleCount && /^[^a]*9[^a]*$/.test(format),
+  )
+  return {
+    getScore: (text, ownText) =>
+      sumBy(features, ({ getKey, weight, counts }) => {
+        const key = getKey(text)
+        return Math.log1p(weight * ((counts.get(key) ?? 0) - Number(key === getKey(ownText))))
+      }),
+    breaksFormat: (text) => rule !== undefined && text !== "" && getLooseFormat(text) !== rule[0],
+  }
+}
