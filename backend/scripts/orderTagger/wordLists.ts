@@ -51,6 +51,7 @@ export function createWordLists(wording: Wording, data: ReferenceData): WordList
       "deliveryRemark",
       "accessRemark",
       "itemRemark",
+      "chatRemark",
       "day",
       "hour",
     ),

@@ -50,6 +50,7 @@ export interface Segment {
   confidence: number
   /** The strongest boundary since the previous segment. A list number counts as "block". */
   boundary: Boundary
+  hasLabel?: boolean
   /** True for text that is in Notes only because it fits no field. */
   isUnassigned: boolean
   isCorrection?: boolean
@@ -61,6 +62,7 @@ export interface Entry {
   field: OrderField
   cell: ExtractedCell
   quantity?: ExtractedCell
+  hasLabel?: boolean
   isCorrection?: boolean
   isQuestion?: boolean
 }

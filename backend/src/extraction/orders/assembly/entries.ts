@@ -7,9 +7,18 @@ import { normalizeQuantity } from "./quantities.ts"
 
 const MIN_ASSIGNMENT_CONFIDENCE = 0.8
 
+function decodeValue({ spans, field }: Segment, page: Page | null): ExtractedCell {
+  const cell = decodeCell(spans, field, page)
+  if (field === "quantity") return normalizeQuantity(cell)
+  // A RUT keeps the thousands separators that it was written with.
+  const isDottedRut = field === "rut" && spans.some(({ text }) => /\d[.,] ?\d{3}/.test(text))
+  return isDottedRut
+    ? { ...cell, text: cell.text.replace(/^(\d+)(\d{3})(\d{3})-/, "$1.$2.$3-") }
+    : cell
+}
+
 function decodeSegment(segment: Segment, page: Page | null): ExtractedCell {
-  const decoded = decodeCell(segment.spans, segment.field, page)
-  const cell = segment.field === "quantity" ? normalizeQuantity(decoded) : decoded
+  const cell = decodeValue(segment, page)
   if (segment.isUnassigned) return flagCell(cell, "unassignedText")
   return segment.confidence < MIN_ASSIGNMENT_CONFIDENCE ? flagCell(cell, "uncertainLayout") : cell
 }
@@ -40,12 +49,13 @@ export function decodeEntries(segments: readonly Segment[], page: Page | null): 
   const pairedSegments = new Set(quantities.values())
   return segments.flatMap((segment, index) => {
     if (pairedSegments.has(segment)) return []
-    const { field, isCorrection, isQuestion } = segment
+    const { field, hasLabel, isCorrection, isQuestion } = segment
     const quantity = quantities.get(index)
     return {
       field,
       cell: decodeSegment(segment, page),
       quantity: quantity && decodeSegment(quantity, page),
+      hasLabel,
       isCorrection,
       isQuestion,
     }

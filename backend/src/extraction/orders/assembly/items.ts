@@ -7,6 +7,9 @@ import { combineCells, joinCells } from "./cells.ts"
 
 /** A repeated mention is looked for among this many earlier items, which keeps the time linear. */
 const MAX_MENTION_DISTANCE = 20
+/** The request stays in Notes, and the items are flagged for the seller to apply it. */
+const REMOVAL_REQUEST =
+  /\b(?:saca|quita|elimina|borra|anula)(?:r|me|le)?\b|\bya no (?:quiero|necesito)/
 
 function getStems({ cell }: Entry): string[] {
   return foldText(cell.text)
@@ -62,7 +65,12 @@ function collectItems({ entries, isChat }: Order) {
       looseQuantities.push(entry.cell)
     else lastItem.quantity = items.length > 1 ? flagCell(entry.cell, "uncertainLayout") : entry.cell
   }
-  const orderedItems = items.filter((item) => item.quantity || !item.isQuestion)
+  const hasRemoval = entries.some(
+    ({ field, cell }) => field === "notes" && REMOVAL_REQUEST.test(foldText(cell.text)),
+  )
+  const orderedItems = items
+    .filter((item) => item.quantity || !item.isQuestion)
+    .map((item) => (hasRemoval ? flagItem(item) : item))
   return { items: orderedItems.length > 0 ? orderedItems : items.map(flagItem), looseQuantities }
 }
 

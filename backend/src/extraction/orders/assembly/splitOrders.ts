@@ -1,4 +1,4 @@
-import { splitBefore } from "../boundaries.ts"
+import { splitAtBoundary, splitBefore } from "../boundaries.ts"
 import type { Boundary, OrderField, Segment, TextSource } from "../types.ts"
 
 /** A chat is one order unless it holds two customers' details. */
@@ -30,6 +30,7 @@ const LEADING_FIELD_GAIN = 1
 /** The cost of an order with fewer than two of `CORE_FIELDS`. */
 const FRAGMENT_COST = 3
 const CORE_FIELDS: readonly OrderField[] = ["name", "phone", "address", "products"]
+const MIN_ONE_LINE_FIELD_COUNT = 3
 /** Bounds the search, which keeps it linear. Adjacent items, notes or address parts count once. */
 const MAX_ORDER_LENGTH = 40
 /** An order costs this much in `scoreOrder`, so that one whole order beats its two halves. */
@@ -63,9 +64,21 @@ function groupValues(segments: readonly Segment[]): Segment[][] {
   return splitBefore(segments, (segment, previous) => !isContinuation(segment, previous))
 }
 
+/** A line that holds most of an order's fields starts an order as a blank line would. */
+function separateOneLineOrders(segments: readonly Segment[]): Segment[] {
+  return splitAtBoundary(segments, "line").flatMap((line) => {
+    const fieldCount = CORE_FIELDS.filter((field) =>
+      line.some((segment) => segment.field === field),
+    ).length
+    return fieldCount >= MIN_ONE_LINE_FIELD_COUNT
+      ? line.with(0, { ...line[0], boundary: "block" })
+      : line
+  })
+}
+
 /** Divides `segments` into orders, weighing blank lines and list numbers against repeated fields. */
 export function splitOrders(segments: readonly Segment[], source: TextSource): Segment[][] {
-  const groups = groupValues(segments)
+  const groups = groupValues(source === "chat" ? segments : separateOneLineOrders(segments))
   const fields = groups.map(getGroupField)
   const leadingField = fields.find((field) => field !== "notes")
   // best[end] is the best division of groups [0, end): its score and its last order's start.

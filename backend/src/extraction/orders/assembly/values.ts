@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit"
+import { sortBy, uniqBy } from "es-toolkit"
 import { createCell, flagCell } from "../../cell.ts"
 import type { ExtractedCell } from "../../types.ts"
 import type { Entry, Order, OrderField } from "../types.ts"
@@ -21,15 +21,27 @@ const BARE_NUMBER = /^#? ?\d{1,5}$/
 const STREET_NUMBER = /(?<=\p{L}[\s.,#°º]{1,4})\d{1,5}\b(?! (?:de|norte|sur|oriente|poniente)\b)/iu
 /** "Ñuñoa, Santiago" names the comuna and then its city. */
 const CAPITAL = "Santiago"
+const INVALID_REASONS: ExtractedCell["flagReason"][] = [
+  "invalidPhone",
+  "invalidRut",
+  "unknownDistrict",
+]
 
-/** The last correction wins. Among values that merely compete, a chat's latest does, flagged. */
+/**
+ * The last correction wins. Values that merely compete are flagged: a chat's latest is chosen, and
+ * a page's first labelled one.
+ */
 function selectValue(entries: readonly Entry[], isChat: boolean): ResolvedValue {
-  const correctionIndex = entries.findLastIndex(({ isCorrection }) => isCorrection)
-  const cells = entries.slice(Math.max(0, correctionIndex)).map(({ cell }) => cell)
+  const isValid = ({ cell }: Entry) => !INVALID_REASONS.includes(cell.flagReason)
+  const correctionIndex = entries.findLastIndex((entry) => entry.isCorrection && isValid(entry))
+  const candidates = entries.slice(Math.max(0, correctionIndex))
+  const ranked = sortBy(isChat ? candidates.reverse() : candidates, [
+    (entry) => !isValid(entry),
+    ({ hasLabel }) => !isChat && !hasLabel,
+    ({ cell }) => cell.flagReason === "uncertainLayout",
+  ])
   const [cell = createCell(), ...surplus] = uniqBy(
-    (isChat ? cells.toReversed() : cells).sort(
-      (first, second) => Number(first.isFlagged) - Number(second.isFlagged),
-    ),
+    ranked.map((entry) => entry.cell),
     getComparisonKey,
   )
   const rivals = entries.filter((entry) => getComparisonKey(entry.cell) !== getComparisonKey(cell))

@@ -16,7 +16,6 @@ export interface AnnotatedToken extends Token, WordInfo {
   nextBoundary: Boundary
   pattern?: PatternMatch
   comuna?: PatternMatch
-  /** Set only where a label can stand: at the start of a clause or before a colon. */
   label?: PatternMatch
 }
 
@@ -52,8 +51,6 @@ export function annotateTokens(tokens: readonly Token[], lexicon: Lexicon): Anno
   const patterns = matchTextPatterns(tokens)
   const comunas = matchComunas(tokens)
   const labels = matchLabels(tokens)
-  const canBeLabel = ({ start, end }: PatternMatch) =>
-    isAtLeast(tokens[start].boundary, "punctuation") || tokens.at(end)?.separator.includes(":")
   return tokens.map((token, index) => {
     const { run, start, end, text, folded, separator, boundary } = token
     const { keyword, classes, isExact } = isNumeric(token) ? getNumberInfo(text) : lexicon(folded)
@@ -79,7 +76,7 @@ export function annotateTokens(tokens: readonly Token[], lexicon: Lexicon): Anno
       nextBoundary: next?.boundary ?? "block",
       pattern,
       comuna,
-      label: label && canBeLabel(label) ? label : undefined,
+      label,
     }
   })
 }

@@ -97,6 +97,7 @@ function addClauseFeatures(clause: Tokens, features: string[][]): void {
     const after = clause.slice(offset + 1, offset + 1 + TOPIC_WINDOW)
     features[token.index].push(
       `clauseWord=${first.keyword}`,
+      `clauseEdges=${first.boundary} ${last.nextPunctuation[0]}`,
       `clauseTypes=${first.type} ${last.type} ${offset === 0}`,
       `clauseOffset=${capCount(offset)} ${after.length} ${last.nextPunctuation[0]}`,
       `numbers=${before.findLast(isNumeric)?.type} ${isNumeric(token)} ${after.find(isNumeric)?.type}`,

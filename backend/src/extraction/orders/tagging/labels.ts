@@ -1,3 +1,4 @@
+import { range } from "es-toolkit"
 import { foldText } from "../../../domain/text.ts"
 import { ORDER_FIELDS, type OrderField } from "../types.ts"
 import { createFuzzyLookup, getEditTolerance } from "./fuzzyIndex.ts"
@@ -45,6 +46,17 @@ const FIELDS_BY_KEY = new Map(
     FIELD_LABELS[field].map((label) => [getLabelKey(label), field] as const),
   ),
 )
+const MIN_ABBREVIATION_LENGTH = 4
+/** Labels cut short, as in "Direcc." or "Observ.". The earlier field wins a shared prefix. */
+const FIELDS_BY_PREFIX = new Map(
+  [...FIELDS_BY_KEY]
+    .reverse()
+    .flatMap(([key, field]) =>
+      range(MIN_ABBREVIATION_LENGTH, key.length).map(
+        (length) => [key.slice(0, length), field] as const,
+      ),
+    ),
+)
 const findLabelKey = createFuzzyLookup(FIELDS_BY_KEY.keys())
 
 /** Returns the field that the whole of `text` labels, allowing for recognition errors. */
@@ -52,5 +64,7 @@ export function matchLabel(text: string): { field: OrderField; distance: number 
   const key = getLabelKey(text)
   const match = findLabelKey(key, getEditTolerance(key))
   const field = match && FIELDS_BY_KEY.get(match.key)
-  return field && { field, distance: match.distance }
+  if (field) return { field, distance: match.distance }
+  const abbreviatedField = FIELDS_BY_PREFIX.get(key)
+  return abbreviatedField && { field: abbreviatedField, distance: 1 }
 }

@@ -14,10 +14,12 @@ export interface PatternMatch {
 /** For each token, the match that covers it. */
 export type TokenMatches = (PatternMatch | undefined)[]
 
-interface PhraseMatch {
-  kind: string
-  distance: number
-}
+/** Matches `text`, the folded words of the tokens [start, end). */
+type PhraseMatcher = (
+  text: string,
+  start: number,
+  end: number,
+) => { kind: string; distance: number } | undefined
 
 /** In order of precedence. Every repetition is bounded, so matching takes linear time. */
 const TEXT_PATTERNS = Object.entries({
@@ -56,18 +58,14 @@ export function matchTextPatterns(tokens: readonly Token[]): TokenMatches {
   return matches
 }
 
-function findBestPhrase(
-  tokens: readonly Token[],
-  start: number,
-  matchPhrase: (text: string) => PhraseMatch | undefined,
-) {
+function findBestPhrase(tokens: readonly Token[], start: number, matchPhrase: PhraseMatcher) {
   let best: (PatternMatch & { score: number }) | undefined
   let text = ""
   for (const [offset, token] of tokens.slice(start, start + MAX_PHRASE_TOKEN_COUNT).entries()) {
     const isSeparated = token.boundary !== "wrap" && isAtLeast(token.boundary, "punctuation")
     if ((offset > 0 && isSeparated) || (isNumeric(token) && token.text.length > 1)) break
     text += (offset > 0 ? " " : "") + token.folded
-    const match = matchPhrase(text)
+    const match = matchPhrase(text, start, start + offset + 1)
     if (!match) continue
     const score = text.length - offset - EDIT_PENALTY * match.distance
     if (!best || score > best.score)
@@ -77,10 +75,7 @@ function findBestPhrase(
 }
 
 /** Keeps the best-scoring phrases that do not overlap. */
-function matchPhrases(
-  tokens: readonly Token[],
-  matchPhrase: (text: string) => PhraseMatch | undefined,
-): TokenMatches {
+function matchPhrases(tokens: readonly Token[], matchPhrase: PhraseMatcher): TokenMatches {
   const candidates = tokens.flatMap((_, start) => findBestPhrase(tokens, start, matchPhrase) ?? [])
   const matches: TokenMatches = tokens.map(() => undefined)
   for (const match of candidates.sort((left, right) => right.score - left.score)) {
@@ -102,10 +97,15 @@ export function matchComunas(tokens: readonly Token[]): TokenMatches {
   })
 }
 
-/** Finds field labels. `kind` is the field, followed by "~" for an inexact match. */
+/**
+ * Finds field labels at the start of a clause or before a colon. `kind` is the field, followed by
+ * "~" for an inexact match.
+ */
 export function matchLabels(tokens: readonly Token[]): TokenMatches {
-  return matchPhrases(tokens, (text) => {
-    const match = matchLabel(text)
+  return matchPhrases(tokens, (text, start, end) => {
+    const canBeLabel =
+      isAtLeast(tokens[start].boundary, "punctuation") || tokens.at(end)?.separator.includes(":")
+    const match = canBeLabel ? matchLabel(text) : undefined
     return (
       match && { kind: match.field + (match.distance > 0 ? "~" : ""), distance: match.distance }
     )

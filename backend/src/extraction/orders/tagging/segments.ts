@@ -2,20 +2,18 @@ import { sliceLine } from "../../textLine.ts"
 import type { TextLine } from "../../types.ts"
 import { isAtLeast, splitAtBoundary, splitBefore } from "../boundaries.ts"
 import type { Boundary, OrderField, Segment, TextRun, TextSource } from "../types.ts"
+import { findCorrectionTokens } from "./corrections.ts"
+import { canDrop } from "./droppedText.ts"
 import { REMARK_LIST } from "./lexicon.ts"
 import { getFieldProbability, tagTokens, type TaggedToken } from "./tagTokens.ts"
 import { isNumeric } from "./tokens.ts"
 
 type Tokens = readonly TaggedToken[]
 
-const CORRECTION_CUE =
-  /\b(?:perdon\w*|disculp\w+|equivoq\w+|equivoc\w+|corri[jg]\w+|correc\w+|error|mejor|cambi\w+|en (?:vez|lugar|realidad|verdad)|al final|finalmente|que sean?|(?:ah|ay) no|no es|no era|quise decir|digo|nuev[ao] (?:direccion|numero)|mal|confundi|ups|uy|sorry|actually|correction|instead|make (?:it|that)|wrong)\b/
 const OPENING_SYMBOLS = /[(+#$]{1,2} ?$/
 const CLOSING_SYMBOLS = /^[)%"]/
 const MAX_OPENING_LENGTH = 3
-/** Dropping a number this long could lose a phone, a street number or an amount. */
-const MIN_SIGNIFICANT_DIGIT_COUNT = 3
-const YEAR = /^20[2-4]\d$/
+const SURNAME_LABEL = /^apellidos?$/
 
 /** Slices the text of `tokens` from their lines, with the symbols that belong to the value. */
 function getSpans(tokens: Tokens, field: OrderField): TextLine[] {
@@ -51,28 +49,6 @@ function getConfidence(group: Tokens, field: OrderField, tokens: Tokens): number
   ].reduce((left, right) => Math.min(left, right))
 }
 
-/** The tokens of each message that announces a correction, or follows a bare announcement. */
-function findCorrectionTokens(tokens: Tokens): Set<TaggedToken> {
-  let isPending = false
-  const messages = splitAtBoundary(tokens, "block").filter((message) => {
-    const words = message.filter(({ field }) => !field).map(({ folded }) => folded)
-    const isCorrection = isPending || CORRECTION_CUE.test(words.join(" "))
-    isPending = isCorrection && words.length === message.length
-    return isCorrection
-  })
-  return new Set(messages.flat())
-}
-
-function isSignificantNumber(token: TaggedToken): boolean {
-  const isDate = token.pattern?.kind === "date" || YEAR.test(token.text)
-  return (
-    token.role === "filler" &&
-    isNumeric(token) &&
-    token.text.length >= MIN_SIGNIFICANT_DIGIT_COUNT &&
-    !isDate
-  )
-}
-
 function isSegmentStart(token: TaggedToken, previous: TaggedToken): boolean {
   if (token.field !== previous.field || token.boundary === "block") return true
   return token.field
@@ -90,11 +66,16 @@ export function findSegments(runs: readonly TextRun[], source: TextSource): Segm
     const [first] = group
     const groupBoundary = first.role === "marker" ? "block" : first.boundary
     if (isAtLeast(groupBoundary, boundary)) boundary = groupBoundary
-    if (!first.field && !group.some(isSignificantNumber)) {
+    if (!first.field && canDrop(group, tokens, source)) {
       if (!isAtLeast(boundary, "punctuation")) boundary = "punctuation"
       continue
     }
     const field = first.field ?? "notes"
+    const previous = segments.at(-1)
+    if (previous?.field === "name" && SURNAME_LABEL.test(tokens[first.index - 1].keyword)) {
+      previous.spans.push(...getSpans(group, field))
+      continue
+    }
     const hasLabel = tokens[first.index - 1]?.role === "cue"
     const isRemark =
       hasLabel ||
@@ -104,6 +85,7 @@ export function findSegments(runs: readonly TextRun[], source: TextSource): Segm
       spans: getSpans(group, field),
       confidence: getConfidence(group, field, tokens),
       boundary,
+      hasLabel,
       isUnassigned: !first.field || (field === "notes" && !isRemark),
       isCorrection: correctionTokens.has(first),
       isQuestion: group[group.length - 1].nextPunctuation.includes("?"),
