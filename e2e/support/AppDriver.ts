@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 import type { TabParams } from "@/navigation/routes"
 import type { DevSettings } from "../../dev/settings"
-import { API_URL, APP_PORT } from "./environment"
+import { API_URL, APP_PORT, APP_URL } from "./environment"
 
 export interface TestAccount {
   email: string
@@ -53,6 +53,15 @@ export class AppDriver {
 
   async restart(): Promise<void> {
     await this.page.reload()
+  }
+
+  /** A phone has its bundle without a network, so the test runner serves it to the offline page. */
+  async restartOffline(): Promise<void> {
+    await this.page.route(`${APP_URL}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
+    )
+    await this.setOffline(true)
+    await this.restart()
   }
 
   async setOffline(isOffline: boolean): Promise<void> {

@@ -19,6 +19,14 @@ export async function seedTable(
   return { ...table, baseVersionIds: [versionId] }
 }
 
+export async function seedTables(
+  request: APIRequestContext,
+  account: TestAccount,
+  tables: Table[],
+): Promise<void> {
+  for (const table of tables) await seedTable(request, account, table)
+}
+
 /** Returns the server's current version, or undefined when it has none. */
 export async function fetchServerTable(
   request: APIRequestContext,
@@ -36,4 +44,34 @@ export function getTableRow(app: AppDriver, title: string): Locator {
 export async function openSavedTable(app: AppDriver, title: string): Promise<void> {
   await app.openTab("History")
   await getTableRow(app, title).click()
+}
+
+export async function deleteSavedTable(app: AppDriver, title: string): Promise<void> {
+  await app.pressButton(app.t("history.tableActions", { title }))
+  await app.pressButton(app.t("common.delete"))
+  await app.page.getByRole("alertdialog").getByText(app.t("common.delete"), { exact: true }).click()
+  await getTableRow(app, title).waitFor({ state: "hidden" })
+}
+
+/** Drags a History row to the left with a finger. `beforeRelease` runs while the finger is down. */
+export async function swipeTableRow(
+  app: AppDriver,
+  title: string,
+  beforeRelease?: () => Promise<void>,
+): Promise<void> {
+  const box = (await getTableRow(app, title).boundingBox())!
+  const session = await app.page.context().newCDPSession(app.page)
+  for (let offset = 0; offset <= 120; offset += 10) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: offset === 0 ? "touchStart" : "touchMove",
+      touchPoints: [{ x: box.x + box.width - 10 - offset, y: box.y + box.height / 2 }],
+    })
+  }
+  await beforeRelease?.()
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+}
+
+export async function openCustomers(app: AppDriver): Promise<void> {
+  await app.openTab("History")
+  await app.page.getByRole("tab", { name: app.t("history.segments.customers") }).click()
 }

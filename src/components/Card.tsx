@@ -25,3 +25,23 @@ export function ListCard({ children }: { children: ReactNode }) {
     </Card>
   )
 }
+
+interface CardSliceProps {
+  isFirst: boolean
+  isLast: boolean
+  children: ReactNode
+}
+
+/** One row of a `ListCard`, for a recycling list. It applies the gutter itself. */
+export function CardSlice({ isFirst, isLast, children }: CardSliceProps) {
+  const topClasses = isFirst ? "rounded-t-card border-t" : ""
+  const bottomClasses = isLast ? "rounded-b-card border-b" : ""
+  return (
+    <View
+      className={`mx-4 overflow-hidden border-x border-divider bg-surface ${topClasses} ${bottomClasses}`}
+    >
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  )
+}

@@ -1,8 +1,9 @@
 import type { Table } from "@domain/tables"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { isBasedOnVersion, isDraftDirty } from "@/lib/draft"
 import { showErrorToast, showToast } from "@/services/toast"
-import { useDraftTable } from "@/store/draftStore"
+import { useDraft } from "@/store/draftStore"
 import { discardTableVersion, loadSavedTable, type TableSummary } from "@/store/tableStore"
 import { ConfirmDialog } from "./ConfirmDialog"
 import { Notice } from "./Notice"
@@ -25,12 +26,15 @@ export function TableConflictNotice({ summary, onRestore }: TableConflictNoticeP
   const { t } = useTranslation()
   const [comparison, setComparison] = useState<Comparison>()
   const [discardedVersionId, setDiscardedVersionId] = useState<string>()
-  const { id: tableId, versionId: currentVersionId, losingVersions } = summary
-  const baseVersionIds = useDraftTable(tableId)?.baseVersionIds ?? []
-  const restoredVersionIds = baseVersionIds.includes(currentVersionId) ? baseVersionIds : []
+  const { id: tableId, versionId: currentVersionId, isOwnVersion, losingVersions } = summary
+  const draft = useDraft(tableId)
+  const restoredVersionIds = draft?.table.baseVersionIds ?? []
   const losingVersion = losingVersions.find(
     ({ versionId }) => !restoredVersionIds.includes(versionId),
   )
+  if (draft && isDraftDirty(draft) && !isOwnVersion && !isBasedOnVersion(draft, currentVersionId)) {
+    return <Notice tone="info" icon="layers" message={t("sync.conflict.incoming")} />
+  }
   if (!losingVersion) return null
 
   async function openComparison(otherVersionId: string) {

@@ -1,7 +1,11 @@
 import { getAdapters } from "./adapters/registry"
+import type { KeyValueStorage } from "./adapters/types"
 
-/** The version of the on-phone format, stored with every record. */
-const FORMAT_VERSION = 1
+/** Converts the record at `key`, which excludes the scope, to the next format version. */
+type RecordMigration = (key: string, data: unknown) => unknown
+
+/** The entry at index N converts format version N + 1. Appending one raises the version. */
+const RECORD_MIGRATIONS: RecordMigration[] = []
 
 /** JSON records under one key prefix. */
 export interface RecordStorage {
@@ -11,15 +15,27 @@ export interface RecordStorage {
   listKeys(prefix?: string): Promise<string[]>
 }
 
-function createRecordStorage(scope: string): RecordStorage {
-  const { storage } = getAdapters()
+/** Each record carries its format version and is migrated as it is read, so no upgrade is partial. */
+export function createRecordStorage(
+  scope: string,
+  storage: KeyValueStorage = getAdapters().storage,
+  migrations = RECORD_MIGRATIONS,
+): RecordStorage {
+  const formatVersion = migrations.length + 1
   return {
     async read(key) {
       const json = await storage.getItem(scope + key)
-      return json === null ? undefined : JSON.parse(json).data
+      if (json === null) return undefined
+      const { version, data } = JSON.parse(json)
+      if (version > formatVersion) {
+        throw new Error(
+          `Record ${key} has format version ${version}; this release reads up to ${formatVersion}.`,
+        )
+      }
+      return migrations.slice(version - 1).reduce((value, migrate) => migrate(key, value), data)
     },
     write: (key, data) =>
-      storage.setItem(scope + key, JSON.stringify({ version: FORMAT_VERSION, data })),
+      storage.setItem(scope + key, JSON.stringify({ version: formatVersion, data })),
     remove: (key) => storage.removeItem(scope + key),
     async listKeys(prefix = "") {
       const keys = await storage.getAllKeys()

@@ -1,16 +1,12 @@
-import { QueryObserver, queryOptions, useQuery } from "@tanstack/react-query"
+import { useQuery } from "@tanstack/react-query"
+import type { Usage } from "./accounts"
 import { getAdapters } from "./adapters/registry"
 import { queryClient } from "./queryClient"
 import { queryKeys } from "./queryKeys"
 
-const usageQueryOptions = queryOptions({
-  queryKey: queryKeys.usage,
-  queryFn: () => getAdapters().accounts.getUsage(),
-})
-
 /** Needs a session. */
 export function useUsageQuery() {
-  return useQuery(usageQueryOptions)
+  return useQuery({ queryKey: queryKeys.usage, queryFn: () => getAdapters().accounts.getUsage() })
 }
 
 export function refreshUsage(): void {
@@ -19,10 +15,11 @@ export function refreshUsage(): void {
 
 /** Calls `listener` when fetched usage shows another plan. Returns the unsubscriber. */
 export function subscribeToPlan(listener: () => void): () => void {
-  return new QueryObserver(queryClient, {
-    ...usageQueryOptions,
-    enabled: false,
-    select: ({ plan }) => plan,
-    notifyOnChangeProps: ["data"],
-  }).subscribe(listener)
+  const getPlan = () => queryClient.getQueryData<Usage>(queryKeys.usage)?.plan
+  let plan = getPlan()
+  return queryClient.getQueryCache().subscribe(() => {
+    const previousPlan = plan
+    plan = getPlan()
+    if (previousPlan && plan !== previousPlan) listener()
+  })
 }

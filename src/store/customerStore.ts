@@ -6,17 +6,12 @@ import { refreshTableIndex, useTableIndexStore } from "./tableIndexStore"
 
 const customersByIndex = new WeakMap<IndexedTable[], Customer[]>()
 
-function getCustomers(tables: IndexedTable[]): Customer[] {
+/** Computed once for each state of the table index. */
+export function getCustomers(tables: IndexedTable[]): Customer[] {
   const customers =
     customersByIndex.get(tables) ?? listCustomers(tables.flatMap(({ orders }) => orders))
   customersByIndex.set(tables, customers)
   return customers
-}
-
-/** The customers as of the last `refreshTableIndex`. */
-export function useCustomers(): Customer[] | undefined {
-  const tables = useTableIndexStore((state) => state.tables)
-  return tables && getCustomers(tables)
 }
 
 /** Applies `offerKnownValues` to a scan result, which stays as it is if saved tables cannot be read. */

@@ -115,10 +115,15 @@ export function listCustomers(orders: Order[]): Customer[] {
   ).sort((left, right) => compareKeys(left.sortKey, right.sortKey))
 }
 
-export function searchCustomers(customers: Customer[], query: string): Customer[] {
-  if (query.trim() === "") return customers
+export function searchCustomers(
+  customers: Customer[],
+  query: string,
+  district?: string,
+): Customer[] {
   const isMatch = createQueryMatcher(query)
-  return customers.filter(({ searchText }) => isMatch(searchText))
+  return customers.filter(
+    (customer) => (!district || customer.district === district) && isMatch(customer.searchText),
+  )
 }
 
 /** Largest first. */

@@ -14,7 +14,6 @@ export const history = {
   noResultsMessage: "Try other words, or look in all sources.",
   clearFilters: "Clear filters",
   tableActions: "Actions for {{title}}",
-  open: "Open",
   deleteTitle: "Delete “{{title}}”?",
   deleteMessage: "It will be removed from all your devices, with its photos. You can't undo this.",
   deleted: "Table deleted",
@@ -40,6 +39,7 @@ export const sync = {
   keptAsNew: "Kept as a new table",
   conflict: {
     notice: "Also changed on another device",
+    incoming: "Changed on another device. Saving keeps both versions.",
     compare: "Compare",
     title: "Two versions of this table",
     hint: "The last one saved is in use. We kept the other for you.",

@@ -16,7 +16,6 @@ export const history: typeof english.history = {
   noResultsMessage: "Prueba con otras palabras o busca en todas.",
   clearFilters: "Quitar filtros",
   tableActions: "Acciones de {{title}}",
-  open: "Abrir",
   deleteTitle: "¿Eliminar “{{title}}”?",
   deleteMessage: "Se borrará de todos tus dispositivos, con sus fotos. No se puede deshacer.",
   deleted: "Tabla eliminada",
@@ -44,6 +43,7 @@ export const sync: typeof english.sync = {
   keptAsNew: "Quedó como una tabla nueva",
   conflict: {
     notice: "También cambió en otro dispositivo",
+    incoming: "Cambió en otro dispositivo. Al guardar se conservan ambas versiones.",
     compare: "Comparar",
     title: "Dos versiones de esta tabla",
     hint: "Se usa la última que se guardó. Te conservamos la otra.",

@@ -5,6 +5,8 @@ export interface TableSummary extends TableVersion {
   id: string
   syncState: "synced" | "pending" | "refused"
   refusal?: Refusal
+  /** Whether this phone saved the current version. */
+  isOwnVersion: boolean
   /** The versions that lost a conflict and can be restored. */
   losingVersions: TableVersion[]
 }
@@ -15,7 +17,8 @@ function summarizeTable(manifest: Manifest, id: string): TableSummary | undefine
   const change = findChange(manifest, id)
   const unacknowledgedState = change?.refusal ? "refused" : "pending"
   const syncState = change ? unacknowledgedState : "synced"
-  return { ...current, id, syncState, refusal: change?.refusal, losingVersions }
+  const isOwnVersion = manifest.ownVersionIds[id] === current.versionId
+  return { ...current, id, syncState, refusal: change?.refusal, isOwnVersion, losingVersions }
 }
 
 /** Newest first. */
