@@ -24,14 +24,18 @@ if ((mode !== "orders" && mode !== "free") || files.length === 0) {
   exitWithUsage("extract --mode orders|free FILE...")
 }
 
+// The HEIC decoder reports errors with console.log, and standard output holds only results.
+console.log = console.error
+const printResult = (result: object) => process.stdout.write(`${JSON.stringify(result)}\n`)
+
 const engine = await createExtractionEngine()
 for (const file of files) {
   try {
     const startTime = performance.now()
     const table = await engine.extractImage(await readFile(resolveArgumentPath(file)), mode, 0)
     const durationMs = Math.round(performance.now() - startTime)
-    console.log(JSON.stringify({ file, ...formatTable(table), durationMs }))
+    printResult({ file, ...formatTable(table), durationMs })
   } catch (error) {
-    console.log(JSON.stringify({ file, error: error instanceof Error ? error.message : error }))
+    printResult({ file, error: error instanceof Error ? error.message : error })
   }
 }

@@ -1,5 +1,5 @@
 import { detectText } from "./detection/detectText.ts"
-import type { TextRegion } from "./detection/findTextRegions.ts"
+import type { TextRegion } from "./detection/textRegion.ts"
 import { type Survey, surveyImage } from "./detection/surveyImage.ts"
 import { ExtractionError } from "./extractionError.ts"
 import { getCenterY } from "./geometry.ts"

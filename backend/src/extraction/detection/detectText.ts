@@ -20,9 +20,11 @@ import type { Detector } from "../inference/models.ts"
 import type { PageRaster } from "../types.ts"
 import { computeTextMap } from "./computeTextMap.ts"
 import { estimatePerspective } from "./estimatePerspective.ts"
-import { findTextRegions, type TextRegion } from "./findTextRegions.ts"
-import { extendRegions, joinRegions } from "./refineRegions.ts"
+import { extendRegions } from "./extendRegions.ts"
+import { findTextRegions } from "./findTextRegions.ts"
+import { joinRegions } from "./joinRegions.ts"
 import type { Survey } from "./surveyImage.ts"
+import type { TextRegion } from "./textRegion.ts"
 
 const RASTER_TEXT_HEIGHT = 24
 const MAX_RASTER_PIXELS = 4_000_000

@@ -1,7 +1,7 @@
 import { getCenterX, getHeight, getWidth } from "../geometry.ts"
 import { type Bitmap, MAX_LEVEL } from "../image/bitmap.ts"
-import type { Box } from "../types.ts"
 import { type Blob, findBlobs } from "./findBlobs.ts"
+import type { TextRegion } from "./textRegion.ts"
 
 const CORE_THRESHOLD = 0.2
 const MIN_MEAN_PROBABILITY = 0.33
@@ -15,12 +15,6 @@ export const MIN_ELONGATION = 4
 const MAX_SINGLE_LINE_SPREAD = 0.55
 /** A row this much narrower than rows both above and below it lies between two lines. */
 const MAX_BRIDGE_SHARE = 0.5
-
-/** A line of text: `box` rotated about its centre to the direction dy/dx = `slope`. */
-export interface TextRegion {
-  box: Box
-  slope: number
-}
 
 /** The cores of text lines in the detector's probability map. */
 export function findTextCores(map: Bitmap): Blob[] {

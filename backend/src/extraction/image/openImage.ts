@@ -4,6 +4,8 @@ import { ExtractionError } from "../extractionError.ts"
 import { MAX_LEVEL, type Size } from "./bitmap.ts"
 
 const SUPPORTED_FORMATS = new Set(["jpeg", "png", "webp", "heif", "gif", "tiff"])
+/** Longer than any scrolling screenshot. It bounds the padding that a thin image needs. */
+const MAX_IMAGE_SIDE = 32_000
 const THUMBNAIL_SIDE = 64
 
 // Every image is read once, so libvips' operation cache would only hold on to memory.
@@ -35,8 +37,9 @@ async function validateImage(image: Buffer): Promise<Metadata> {
   if (!SUPPORTED_FORMATS.has(format)) {
     throw new ExtractionError("unsupported_image", `Image format ${format} is not supported`)
   }
-  if (width * height > MAX_IMAGE_PIXELS) {
-    const message = `Image has ${width}x${height} pixels; the limit is ${MAX_IMAGE_PIXELS}`
+  if (width * height > MAX_IMAGE_PIXELS || Math.max(width, height) > MAX_IMAGE_SIDE) {
+    const limits = `${MAX_IMAGE_PIXELS} in all and ${MAX_IMAGE_SIDE} a side`
+    const message = `Image has ${width}x${height} pixels; the limits are ${limits}`
     throw new ExtractionError("image_too_large", message)
   }
   return metadata

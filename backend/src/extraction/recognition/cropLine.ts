@@ -1,4 +1,4 @@
-import type { TextRegion } from "../detection/findTextRegions.ts"
+import type { TextRegion } from "../detection/textRegion.ts"
 import { getCenterX, getCenterY, getHeight, getWidth } from "../geometry.ts"
 import { type Bitmap, createBitmap, MAX_LEVEL, scaleSize } from "../image/bitmap.ts"
 import {

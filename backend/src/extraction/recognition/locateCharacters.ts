@@ -1,5 +1,9 @@
-import type { Emission } from "../decoding/ctc.ts"
-import type { LineCharacter, LineFrames } from "../types.ts"
+import { decodeGreedily, type Emission } from "../decoding/ctc.ts"
+import { sliceFrames } from "../decoding/lattice.ts"
+import type { TextRegion } from "../detection/textRegion.ts"
+import { getHeight } from "../geometry.ts"
+import { replaceCharacters } from "../textLine.ts"
+import type { LineCharacter, LineFrames, TextLine } from "../types.ts"
 
 /** Where the frames [frameStart, frameEnd) of a line lie on the page. */
 interface FrameLayout {
@@ -43,4 +47,12 @@ export function locateCharacters(
       probability,
     }
   })
+}
+
+/** The greedy reading of the `frames` of `region`. */
+export function createLineFromOutput(region: TextRegion, frames: LineFrames): TextLine {
+  const { box } = region
+  const layout = { ...box, height: getHeight(box), frameStart: 0, frameEnd: frames.frameCount }
+  const characters = locateCharacters(decodeGreedily(sliceFrames(frames)), frames, layout)
+  return replaceCharacters({ ...region, text: "", characters: [], frames }, characters)
 }

@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit"
 import { decodeGreedily } from "../decoding/ctc.ts"
 import { sliceFrames } from "../decoding/lattice.ts"
-import type { TextRegion } from "../detection/findTextRegions.ts"
+import type { TextRegion } from "../detection/textRegion.ts"
 import { getCenterX, getHeight, getWidth } from "../geometry.ts"
 import type { Bitmap } from "../image/bitmap.ts"
 import type { Recognizer } from "../inference/models.ts"

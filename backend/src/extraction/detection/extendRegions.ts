@@ -1,21 +1,12 @@
 import { range } from "es-toolkit"
-import {
-  getCenterX,
-  getCenterY,
-  getHeight,
-  getHorizontalOverlap,
-  getUnionBox,
-  getVerticalOverlap,
-  getWidth,
-} from "../geometry.ts"
+import { getCenterY, getHeight, getWidth } from "../geometry.ts"
 import type { Bitmap } from "../image/bitmap.ts"
 import { measureInkLevels } from "../image/inkLevels.ts"
 import { warpBitmap } from "../image/warpBitmap.ts"
 import type { Box } from "../types.ts"
-import type { TextRegion } from "./findTextRegions.ts"
+import { getBoxAt, isBeside, type TextRegion } from "./textRegion.ts"
 
 // Lengths are in line heights.
-const MAX_JOINED_GAP = 0.1
 const MAX_INK_GAP = 0.55
 const MAX_EXTENSION = 2.5
 const INK_BAND_RADIUS = 0.35
@@ -24,65 +15,6 @@ const MIN_STROKE_HEIGHT = 0.14
 /** A vertical ruling has ink at all these distances from the centre line, and a letter has not. */
 const RULING_PROBES = [-0.7, -0.45, -0.2, 0.2, 0.45, 0.7]
 const RULING_TOLERANCE = 0.1
-
-const MIN_SAME_LINE_OVERLAP = 0.55
-/** A smaller region that touches a line is one of its accents or descenders. */
-const MAX_FRAGMENT_SIZE = 0.7
-
-/** The box of `region` with the vertical extent that its line has at `x`. */
-function getBoxAt({ box, slope }: TextRegion, x: number): Box {
-  const offsetY = slope * (x - getCenterX(box))
-  return { ...box, top: box.top + offsetY, bottom: box.bottom + offsetY }
-}
-
-function getLineOverlap(first: TextRegion, second: TextRegion): number {
-  const x =
-    (Math.max(first.box.left, second.box.left) + Math.min(first.box.right, second.box.right)) / 2
-  const overlap = getVerticalOverlap(getBoxAt(first, x), getBoxAt(second, x))
-  return overlap / Math.min(getHeight(first.box), getHeight(second.box))
-}
-
-/** Whether `other` lies on the line of `region`, at most `maxGap` line heights away. */
-function isBeside(region: TextRegion, other: TextRegion, maxGap: number): boolean {
-  return (
-    -getHorizontalOverlap(region.box, other.box) < maxGap * getHeight(region.box) &&
-    getLineOverlap(region, other) > MIN_SAME_LINE_OVERLAP
-  )
-}
-
-function isFragmentOf(line: TextRegion, region: TextRegion): boolean {
-  return (
-    Math.max(getWidth(region.box), getHeight(region.box)) <
-      MAX_FRAGMENT_SIZE * getHeight(line.box) &&
-    getHorizontalOverlap(line.box, region.box) > 0 &&
-    getLineOverlap(line, region) > 0
-  )
-}
-
-function joinPair(wide: TextRegion, narrow: TextRegion): TextRegion {
-  const { left, right } = getUnionBox([wide.box, narrow.box])
-  const share = getWidth(narrow.box) / (getWidth(wide.box) + getWidth(narrow.box))
-  const [wideBox, narrowBox] = [wide, narrow].map(({ box }) =>
-    getBoxAt({ box, slope: wide.slope }, (left + right) / 2),
-  )
-  const union = getUnionBox([wideBox, narrowBox])
-  const top = wideBox.top + 2 * share * (union.top - wideBox.top)
-  const bottom = wideBox.bottom + 2 * share * (union.bottom - wideBox.bottom)
-  return { box: { left, top, right, bottom }, slope: wide.slope }
-}
-
-/** Joins the touching pieces of a line, which would otherwise read a character twice. */
-export function joinRegions(regions: readonly TextRegion[]): TextRegion[] {
-  const lines: TextRegion[] = []
-  for (const region of regions.toSorted(
-    (first, second) => getWidth(second.box) - getWidth(first.box),
-  )) {
-    const index = lines.findIndex((line) => isBeside(line, region, MAX_JOINED_GAP))
-    if (index !== -1) lines[index] = joinPair(lines[index], region)
-    else if (!lines.some((line) => isFragmentOf(line, region))) lines.push(region)
-  }
-  return lines.length < regions.length ? joinRegions(lines) : lines
-}
 
 /** Classifies the pixel columns along the centre line of `region`. */
 function createColumnReader(region: TextRegion, gray: Bitmap) {
