@@ -1,6 +1,5 @@
 // Trains models/orderTagger.json.gz on generated orders. The result depends only on the arguments.
 import { writeFileSync } from "node:fs"
-import { resolve } from "node:path"
 import { parseArgs } from "node:util"
 import { gzipSync } from "node:zlib"
 import { loadWording } from "../bench/cases/orders/wording.ts"
@@ -15,6 +14,7 @@ import {
   type StoredTagger,
 } from "../src/extraction/orders/tagging/model.ts"
 import { BOUNDARIES } from "../src/extraction/orders/types.ts"
+import { exitWithUsage, resolveArgumentPath } from "./commandLine.ts"
 import { createExample } from "./orderTagger/examples.ts"
 import { createParameters, trainOnSequence, type Parameter } from "./orderTagger/optimizer.ts"
 import { createWordLists } from "./orderTagger/wordLists.ts"
@@ -31,8 +31,7 @@ const { values: options } = parseArgs({
 })
 const exampleCount = Number(options.count)
 if (!options.data || !Number.isInteger(exampleCount)) {
-  console.error("usage: train:orders --data DIR [--count INTEGER]")
-  process.exit(2)
+  exitWithUsage("train:orders --data DIRECTORY [--count INTEGER]")
 }
 
 function quantizeWeights({ weights }: Parameter): number[] {
@@ -46,7 +45,7 @@ function serializeFeature([name, parameter]: [string, Parameter]): StoredTagger[
   return parameter.useCount >= MIN_USE_COUNT && pairs.length > 0 ? [[name, ...pairs]] : []
 }
 
-const data = loadReferenceData(resolve(process.env.INIT_CWD ?? ".", options.data))
+const data = loadReferenceData(resolveArgumentPath(options.data))
 const context = {
   data,
   random: createRandom("orderTagger"),

@@ -28,7 +28,7 @@ const CHARACTER_WIDTH = 10
 const ROW_PITCH = 30
 const GAP_WIDTH = 40
 /** The detector sometimes splits a line at an ordinary space. */
-const SPURIOUS_GAP_RATE = 0.015
+const SPURIOUS_GAP_RATES = [0, 0, 0, 0, 0, 0, 0.05, 0.3]
 
 function traceLine(
   line: Line,
@@ -37,13 +37,11 @@ function traceLine(
   context: OrderContext,
 ): TracedText {
   const { random } = context
+  const gapRate = errorRate > 0 ? random.pick(SPURIOUS_GAP_RATES) : 0
   const texts = line.map((part) => {
     const text = misreadText(substituteUnseenWords(part, context), errorRate, random)
     const gap = hasLabelGaps && part.role.startsWith("cue") ? "\t" : ""
-    return (
-      text.replace(/ /g, () => (errorRate > 0 && random.boolean(SPURIOUS_GAP_RATE) ? "\t" : " ")) +
-      gap
-    )
+    return text.replace(/ /g, () => (random.boolean(gapRate) ? "\t" : " ")) + gap
   })
   return {
     text: texts.join(""),

@@ -1,5 +1,5 @@
 import type { ExtractedTable, Page } from "../types.ts"
-import { decodeEntries } from "./assembly/entries.ts"
+import { decodeOrders } from "./assembly/entries.ts"
 import { joinOverlappingOrders } from "./assembly/overlaps.ts"
 import { createOrderTable } from "./assembly/table.ts"
 import { detectChat } from "./chat/chatLayout.ts"
@@ -14,8 +14,7 @@ async function readOrders(page: Page): Promise<Order[]> {
   const gridOrders = await readGrid(page)
   const chat = gridOrders ? undefined : detectChat(page)
   if (chat) return readChat(chat, page)
-  const orders = gridOrders ?? readBlocks(getContentLines(page))
-  return orders.map((segments) => ({ entries: decodeEntries(segments, page), isChat: false }))
+  return decodeOrders(gridOrders ?? readBlocks(getContentLines(page)), page)
 }
 
 /** Reads the orders on one recognized image. The table has no rows when the image has no order. */

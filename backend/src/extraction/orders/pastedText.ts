@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit"
 import { foldText } from "../../domain/text.ts"
 import { createLineFromText } from "../textLine.ts"
-import { decodeEntries } from "./assembly/entries.ts"
+import { decodeOrders } from "./assembly/entries.ts"
 import { splitOrders } from "./assembly/splitOrders.ts"
 import { removeBankDetails } from "./chat/bankDetails.ts"
 import { hasOrderDetails, readMessages } from "./chat/conversation.ts"
@@ -66,8 +66,5 @@ export function readPastedText(pastedText: string): Order[] {
     .replace(/[\u2010\u2011]/g, "-")
   const messages = parseTranscript(text)
   if (messages) return readTranscript(messages)
-  return splitOrders(findSegments(getTextRuns(text), "text"), "text").map((segments) => ({
-    entries: decodeEntries(segments, null),
-    isChat: false,
-  }))
+  return decodeOrders(splitOrders(findSegments(getTextRuns(text), "text"), "text"), null)
 }

@@ -2,7 +2,7 @@ import { flagCell } from "../../cell.ts"
 import { decodeCell } from "../../decoding/decodeCell.ts"
 import type { ExtractedCell, Page } from "../../types.ts"
 import { isAtLeast } from "../boundaries.ts"
-import type { Entry, Segment } from "../types.ts"
+import type { Entry, Order, Segment } from "../types.ts"
 import { normalizeQuantity } from "./quantities.ts"
 
 const MIN_ASSIGNMENT_CONFIDENCE = 0.8
@@ -60,4 +60,20 @@ export function decodeEntries(segments: readonly Segment[], page: Page | null): 
       isQuestion,
     }
   })
+}
+
+/** Any text has something like a name or a remark, so those alone are no evidence of an order. */
+function isOrderEvidence({ field, hasLabel, confidence }: Segment): boolean {
+  if (field === "phone" || field === "address") return true
+  return (
+    field !== "notes" &&
+    (field !== "name" || hasLabel === true) &&
+    confidence >= MIN_ASSIGNMENT_CONFIDENCE
+  )
+}
+
+/** Decodes the orders of a page or a typed list. Returns none when the text is about something else. */
+export function decodeOrders(orders: readonly Segment[][], page: Page | null): Order[] {
+  if (!orders.flat().some(isOrderEvidence)) return []
+  return orders.map((segments) => ({ entries: decodeEntries(segments, page), isChat: false }))
 }

@@ -64,27 +64,28 @@ function groupValues(segments: readonly Segment[]): Segment[][] {
   return splitBefore(segments, (segment, previous) => !isContinuation(segment, previous))
 }
 
-/** A line that holds most of an order's fields starts an order as a blank line would. */
-function separateOneLineOrders(segments: readonly Segment[]): Segment[] {
-  return splitAtBoundary(segments, "line").flatMap((line) => {
-    const fieldCount = CORE_FIELDS.filter((field) =>
-      line.some((segment) => segment.field === field),
-    ).length
-    return fieldCount >= MIN_ONE_LINE_FIELD_COUNT
-      ? line.with(0, { ...line[0], boundary: "block" })
-      : line
-  })
+/** The first segment of each line that holds most of an order's fields. */
+function findOneLineStarts(segments: readonly Segment[]): Segment[] {
+  const countCoreFields = (line: Segment[]) =>
+    CORE_FIELDS.filter((field) => line.some((segment) => segment.field === field)).length
+  return splitAtBoundary(segments, "line")
+    .filter((line) => countCoreFields(line) >= MIN_ONE_LINE_FIELD_COUNT)
+    .map(([first]) => first)
 }
 
 /** Divides `segments` into orders, weighing blank lines and list numbers against repeated fields. */
 export function splitOrders(segments: readonly Segment[], source: TextSource): Segment[][] {
-  const groups = groupValues(source === "chat" ? segments : separateOneLineOrders(segments))
+  const oneLineStarts = new Set(findOneLineStarts(segments))
+  const groups = splitBefore(segments, (segment) => oneLineStarts.has(segment)).flatMap(groupValues)
   const fields = groups.map(getGroupField)
   const leadingField = fields.find((field) => field !== "notes")
   // best[end] is the best division of groups [0, end): its score and its last order's start.
   const best = [{ score: 0, start: 0 }, ...groups.map(() => ({ score: -Infinity, start: 0 }))]
   groups.forEach(([first], start) => {
-    let score = best[start].score - ORDER_COSTS[source] + BOUNDARY_GAINS[first.boundary]
+    let score =
+      best[start].score -
+      ORDER_COSTS[source] +
+      BOUNDARY_GAINS[oneLineStarts.has(first) ? "block" : first.boundary]
     if (fields[start] === leadingField) score += LEADING_FIELD_GAIN
     const seenFields = new Set<OrderField>()
     for (let index = start; index < Math.min(groups.length, start + MAX_ORDER_LENGTH); index++) {

@@ -21,7 +21,7 @@ export interface TextRow {
 const MIN_ROW_OVERLAP = 0.5
 // In text heights.
 const MAX_NEIGHBOUR_OVERLAP = 1
-const MIN_FIELD_GAP = 1
+const MIN_FIELD_GAP = 1.3
 const MAX_ROW_PITCH = 3.5
 /** A row pitch this many times the usual one is a blank line. */
 const MIN_BLOCK_PITCH_RATIO = 1.45

@@ -1,4 +1,3 @@
-import { isAtLeast } from "../boundaries.ts"
 import type { Boundary } from "../types.ts"
 import type { Lexicon, WordInfo } from "./lexicon.ts"
 import { matchComunas, matchLabels, matchTextPatterns, type PatternMatch } from "./patterns.ts"

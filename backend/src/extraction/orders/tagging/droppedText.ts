@@ -1,7 +1,7 @@
+import { meanBy, sumBy } from "es-toolkit"
 import { isAtLeast } from "../boundaries.ts"
-import type { TextSource } from "../types.ts"
-import type { TaggedToken } from "./tagTokens.ts"
-import { TAG_INDEXES } from "./tags.ts"
+import { ORDER_FIELDS, type TextSource } from "../types.ts"
+import { getFieldProbability, type TaggedToken } from "./tagTokens.ts"
 import { isNumeric } from "./tokens.ts"
 
 type Tokens = readonly TaggedToken[]
@@ -11,8 +11,8 @@ const MIN_SIGNIFICANT_DIGIT_COUNT = 3
 const YEAR = /^20[2-4]\d$/
 /** The words before a slip's serial number, or before a number that a correction withdraws. */
 const VOID_NUMBER_PREFIX = /\b(?:n|nº|nro|folio|pedido|orden|no(?: es| era| el)?|vez del?)$/
-/** A row directly below a value belongs to its order, unless it is this certain to be filler. */
-const MIN_ROW_FILLER_PROBABILITY = 0.9
+/** A message, or a row directly below a value, is dropped only when this certain to be filler. */
+const MIN_FILLER_PROBABILITY = 0.8
 
 function isSignificantNumber(token: TaggedToken, tokens: Tokens): boolean {
   if (!isNumeric(token) || token.text.length < MIN_SIGNIFICANT_DIGIT_COUNT) return false
@@ -29,14 +29,15 @@ export function canDrop(group: Tokens, tokens: Tokens, source: TextSource): bool
   const [first] = group
   if (first.role !== "filler") return true
   if (group.some((token) => isSignificantNumber(token, tokens))) return false
-  const isRowBelowValue =
-    first.boundary !== "block" &&
-    isAtLeast(first.boundary, "wrap") &&
-    tokens[first.index - 1].field &&
-    isAtLeast(group[group.length - 1].nextBoundary, "wrap")
+  const isWholeRow =
+    isAtLeast(first.boundary, "wrap") && isAtLeast(group[group.length - 1].nextBoundary, "wrap")
+  const isTitle =
+    source !== "chat" && (first.boundary === "block" || !tokens[first.index - 1].field)
+  if (!isWholeRow || isTitle) return true
   return (
-    source !== "page" ||
-    !isRowBelowValue ||
-    first.marginals[TAG_INDEXES.filler] >= MIN_ROW_FILLER_PROBABILITY
+    meanBy(
+      group,
+      ({ marginals }) => 1 - sumBy(ORDER_FIELDS, (field) => getFieldProbability(marginals, field)),
+    ) >= MIN_FILLER_PROBABILITY
   )
 }

@@ -1,6 +1,6 @@
 import { sliceLine } from "../../textLine.ts"
 import type { TextLine } from "../../types.ts"
-import { isAtLeast, splitAtBoundary, splitBefore } from "../boundaries.ts"
+import { isAtLeast, splitBefore } from "../boundaries.ts"
 import type { Boundary, OrderField, Segment, TextRun, TextSource } from "../types.ts"
 import { findCorrectionTokens } from "./corrections.ts"
 import { canDrop } from "./droppedText.ts"
