@@ -1,5 +1,41 @@
+import type { Point } from "../types.ts"
 import { type Bitmap, createBitmap, getBackgroundColor, type Size } from "./bitmap.ts"
 import type { Homography } from "./homography.ts"
+
+function isPixelShift([xx, xy, x0, yx, yy, y0, wx, wy, w0]: Homography): boolean {
+  const deviations = [
+    xx - 1,
+    xy,
+    x0 - Math.round(x0),
+    yx,
+    yy - 1,
+    y0 - Math.round(y0),
+    wx,
+    wy,
+    w0 - 1,
+  ]
+  return deviations.every((deviation) => Math.abs(deviation) < 1e-9)
+}
+
+function copyShifted(
+  source: Bitmap,
+  { x, y }: Point,
+  output: Bitmap,
+  background: readonly number[],
+) {
+  const { data, width, height, channelCount } = source
+  Buffer.from(output.data.buffer).fill(Uint8Array.from(background))
+  const [left, right] = [Math.max(0, x), Math.min(width, x + output.width)]
+  if (left >= right) return output
+  for (let row = Math.max(0, y); row < Math.min(height, y + output.height); row++) {
+    const pixels = data.subarray(
+      (row * width + left) * channelCount,
+      (row * width + right) * channelCount,
+    )
+    output.data.set(pixels, ((row - y) * output.width + left - x) * channelCount)
+  }
+  return output
+}
 
 /**
  * Resamples `source` bilinearly. `toSource` maps output coordinates to source coordinates; pixel
@@ -15,6 +51,9 @@ export function warpBitmap(
   const output = createBitmap(size, channelCount)
   const target = output.data
   const [xx, xy, x0, yx, yy, y0, wx, wy, w0] = toSource
+  if (isPixelShift(toSource)) {
+    return copyShifted(source, { x: Math.round(x0), y: Math.round(y0) }, output, background)
+  }
   let offset = 0
   for (let row = 0.5; row < size.height; row++) {
     for (let column = 0.5; column < size.width; column++) {

@@ -23,15 +23,12 @@ export const PHRASE_SOURCES = [
 
 export type PhraseSource = (typeof PHRASE_SOURCES)[number]
 
+/** Each line of a model file holds a phrase, a tab and the phrase's cost. The lines are sorted. */
 export const loadPhraseCursor = memoize((source: PhraseSource) => {
   const text = readFileSync(join(LANGUAGE_MODEL_DIRECTORY, `${source}.tsv`), "utf8")
-  const rows = text
-    .trim()
-    .split("\n")
-    .map((line) => line.split("\t"))
-  return createPhraseCursor(
-    rows.map(([phrase, cost]) => [phrase, Math.exp(-Number(cost) / COST_SCALE)]),
-  )
+  const costs = text.match(/\d+/g) ?? []
+  const probabilities = costs.map((cost) => Math.exp(-Number(cost) / COST_SCALE))
+  return createPhraseCursor(text.match(/[a-zñ ]+/g) ?? [], probabilities)
 })
 
 export const loadSpellingCosts = once(() =>

@@ -1,63 +1,84 @@
 /** A probability distribution over phrases. Sorted, so that a prefix selects a range. */
 interface PhraseModel {
-  /** Folded words, each followed by a space. */
-  phrases: string[]
+  phrases: readonly string[]
   cumulativeProbabilities: Float64Array
 }
 
-/** The phrases [start, end) of `model`, which share their first `depth` characters. */
-export interface PhraseCursor {
+/** A trie node, built on first use: the phrases [start, end), which share `depth` characters. */
+interface PhraseNode {
   model: PhraseModel
   start: number
   end: number
   depth: number
+  probability: number
+  children: Map<string, PhraseNode> | null
+}
+
+/** A position in one phrase model of a weighted mixture. */
+export interface PhraseCursor {
+  node: PhraseNode
   weight: number
 }
 
-/** A cursor over all of `entries`: pairs of folded phrase and probability. */
-export function createPhraseCursor(entries: readonly (readonly [string, number])[]): PhraseCursor {
-  const sorted = entries.toSorted(([first], [second]) => (first < second ? -1 : 1))
-  const cumulativeProbabilities = new Float64Array(sorted.length + 1)
-  sorted.forEach(([, probability], index) => {
-    cumulativeProbabilities[index + 1] = cumulativeProbabilities[index] + probability
-  })
-  const model = { phrases: sorted.map(([phrase]) => `${phrase} `), cumulativeProbabilities }
-  return { model, start: 0, end: sorted.length, depth: 0, weight: 1 }
+function createNode(model: PhraseModel, start: number, end: number, depth: number): PhraseNode {
+  const probability = model.cumulativeProbabilities[end] - model.cumulativeProbabilities[start]
+  return { model, start, end, depth, probability, children: null }
 }
 
-function findLowerBound({ model, start, end, depth }: PhraseCursor, characterCode: number): number {
-  let low = start
-  let high = end
-  while (low < high) {
-    const middle = (low + high) >> 1
-    if (model.phrases[middle].charCodeAt(depth) >= characterCode) high = middle
-    else low = middle + 1
+/** Every word ends with a space, including the last of its phrase. */
+function createChildren({ model, start, end, depth }: PhraseNode): Map<string, PhraseNode> {
+  const { phrases } = model
+  const getSymbol = (index: number) => phrases[index].charAt(depth) || " "
+  const children = new Map<string, PhraseNode>()
+  let childStart = start < end && phrases[start].length < depth ? start + 1 : start
+  for (let index = childStart + 1; index <= end; index++) {
+    if (index < end && getSymbol(index) === getSymbol(childStart)) continue
+    children.set(getSymbol(childStart), createNode(model, childStart, index, depth + 1))
+    childStart = index
   }
-  return low
+  return children
+}
+
+/** A cursor over all of `phrases`, which are folded, distinct and sorted. */
+export function createPhraseCursor(
+  phrases: readonly string[],
+  probabilities: readonly number[],
+): PhraseCursor {
+  const cumulativeProbabilities = new Float64Array(phrases.length + 1)
+  probabilities.forEach((probability, index) => {
+    cumulativeProbabilities[index + 1] = cumulativeProbabilities[index] + probability
+  })
+  return { node: createNode({ phrases, cumulativeProbabilities }, 0, phrases.length, 0), weight: 1 }
 }
 
 /** Narrows each cursor to the phrases that continue with `symbol`, and drops the empty ones. */
 export function advanceCursors(cursors: readonly PhraseCursor[], symbol: string): PhraseCursor[] {
-  const characterCode = symbol.charCodeAt(0)
   const advanced: PhraseCursor[] = []
-  for (const cursor of cursors) {
-    const { model, depth, weight } = cursor
-    const start = findLowerBound(cursor, characterCode)
-    const end = findLowerBound(cursor, characterCode + 1)
-    if (start < end) advanced.push({ model, start, end, depth: depth + 1, weight })
+  for (const { node, weight } of cursors) {
+    node.children ??= createChildren(node)
+    const child = node.children.get(symbol)
+    if (child) advanced.push({ node: child, weight })
   }
   return advanced
 }
 
 export function scaleCursors(cursors: readonly PhraseCursor[], factor: number): PhraseCursor[] {
-  return cursors.map((cursor) => ({ ...cursor, weight: cursor.weight * factor }))
+  return cursors.map(({ node, weight }) => ({ node, weight: weight * factor }))
 }
 
 /** The weighted probability of all the phrases under `cursors`. */
 export function getCursorProbability(cursors: readonly PhraseCursor[]): number {
   let total = 0
-  for (const { model, start, end, weight } of cursors) {
-    total += weight * (model.cumulativeProbabilities[end] - model.cumulativeProbabilities[start])
+  for (const { node, weight } of cursors) total += weight * node.probability
+  return total
+}
+
+/** The same for the phrases that have not ended yet. */
+export function getContinuationProbability(cursors: readonly PhraseCursor[]): number {
+  let total = 0
+  for (const { node, weight } of cursors) {
+    node.children ??= createChildren(node)
+    for (const child of node.children.values()) total += weight * child.probability
   }
   return total
 }

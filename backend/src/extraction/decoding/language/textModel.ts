@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit"
+import { memoize, uniq } from "es-toolkit"
 import type { FieldKind } from "../../types.ts"
 import { getWords } from "../normalization.ts"
 import { FIELD_PROFILES, type FieldProfile } from "./fieldProfiles.ts"
@@ -7,6 +7,7 @@ import { loadPhraseCursor, loadSpellingCosts, PHRASE_SOURCES } from "./modelFile
 import {
   advanceCursors,
   createPhraseCursor,
+  getContinuationProbability,
   getCursorProbability,
   type PhraseCursor,
   scaleCursors,
@@ -52,8 +53,9 @@ function createPrefix(
   tokenType: TokenType,
   logProbability: number,
   cursors: PhraseCursor[],
+  unlistedProbability = 0,
 ): Prefix {
-  return { tokenType, logProbability, cursors, unlistedProbability: 0, spellingContext: 0 }
+  return { tokenType, logProbability, cursors, unlistedProbability, spellingContext: 0 }
 }
 
 function getWordProbability({ tokenType, cursors, unlistedProbability }: Prefix): number {
@@ -74,17 +76,14 @@ function extendWord(word: Prefix, symbol: string): Prefix {
 /** Completes the token in progress, and multiplies by the `probability` of what ends it. */
 function endToken(prefix: Prefix, probability: number): Prefix {
   const logProbability = prefix.logProbability + Math.log(probability)
-  if (prefix.tokenType === "separator") return { ...prefix, logProbability }
+  if (prefix.tokenType === "separator")
+    return createPrefix("separator", logProbability, prefix.cursors)
   if (prefix.tokenType === "number") {
     return createPrefix("separator", logProbability + Math.log(NUMBER_END_PROBABILITY), [])
   }
   const word = extendWord(prefix, " ")
   const wordProbability = getWordProbability(word)
-  const unfinished = word.cursors.map((cursor) => {
-    const isFinished = cursor.model.phrases[cursor.start].length === cursor.depth
-    return isFinished ? { ...cursor, start: cursor.start + 1 } : cursor
-  })
-  const cursors = scaleCursors(unfinished, MAX_CONTINUATION_SHARE / wordProbability)
+  const cursors = scaleCursors(word.cursors, MAX_CONTINUATION_SHARE / wordProbability)
   return createPrefix("separator", logProbability + Math.log(wordProbability), cursors)
 }
 
@@ -94,11 +93,14 @@ function startToken(prefix: Prefix): Prefix {
 
 function appendLetter({ profile, rootCursors }: TextModel, prefix: Prefix, letter: string): Prefix {
   if (prefix.tokenType === "word") return extendWord(prefix, letter)
-  const start = startToken(prefix)
-  const newPhraseShare = 1 - getCursorProbability(start.cursors)
-  const cursors = start.cursors.concat(scaleCursors(rootCursors, newPhraseShare))
-  const unlistedProbability = profile.unlisted * newPhraseShare
-  return extendWord({ ...start, cursors, unlistedProbability }, letter)
+  const { logProbability, cursors: continuing } = startToken(prefix)
+  const newPhraseShare = 1 - getContinuationProbability(continuing)
+  const cursors =
+    newPhraseShare === 1
+      ? rootCursors
+      : continuing.concat(scaleCursors(rootCursors, newPhraseShare))
+  const word = createPrefix("word", logProbability, cursors, profile.unlisted * newPhraseShare)
+  return extendWord(word, letter)
 }
 
 function appendDigit({ profile }: TextModel, prefix: Prefix): Prefix {
@@ -149,8 +151,11 @@ const getRootCursors = memoize((profile: FieldProfile) =>
 )
 
 function createExpectedCursor(texts: readonly string[]): PhraseCursor {
-  const phrases = new Set(texts.map((text) => getWords(text).join(" ")))
-  return createPhraseCursor([...phrases].map((text) => [text, EXPECTED_TEXT_WEIGHT / phrases.size]))
+  const phrases = uniq(texts.map((text) => getWords(text).join(" "))).sort()
+  return createPhraseCursor(
+    phrases,
+    phrases.map(() => EXPECTED_TEXT_WEIGHT / phrases.length),
+  )
 }
 
 /** The language model of `kind` at the start of a value. It favours `expectedTexts`. */
