@@ -10,9 +10,18 @@ interface ChipProps {
   isSelected?: boolean
   /** Shows `icon` alone; `label` remains the accessible name. */
   isIconOnly?: boolean
+  /** Styled text to show in place of `label`. */
+  children?: ReactNode
 }
 
-export function Chip({ label, onPress, icon, isSelected = false, isIconOnly }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  isIconOnly,
+  children,
+}: ChipProps) {
   const colorClasses = isSelected ? "border-accent bg-header" : "border-outline bg-surface"
   return (
     <Pressable
@@ -28,7 +37,7 @@ export function Chip({ label, onPress, icon, isSelected = false, isIconOnly }: C
         {icon && <Icon name={icon} size={16} />}
         {!isIconOnly && (
           <Text weight={isSelected ? "semibold" : "regular"} numberOfLines={1} className="shrink">
-            {label}
+            {children ?? label}
           </Text>
         )}
       </View>

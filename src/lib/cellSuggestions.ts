@@ -17,3 +17,20 @@ export function listCellSuggestions(row: Row, column: Column, text: string): str
     .filter((value) => value !== "" && value !== text.trim())
     .slice(0, MAX_SUGGESTION_COUNT)
 }
+
+/** Splits `value` into the start that it shares with `reference`, the rest, and the shared end. */
+export function splitAtDifference(value: string, reference: string): [string, string, string] {
+  const [characters, referenceCharacters] = [[...value], [...reference]]
+  const maxLength = Math.min(characters.length, referenceCharacters.length)
+  let start = 0
+  while (start < maxLength && characters[start] === referenceCharacters[start]) start++
+  const shift = referenceCharacters.length - characters.length
+  let end = characters.length
+  while (
+    Math.min(end, end + shift) > start &&
+    characters[end - 1] === referenceCharacters[end + shift - 1]
+  )
+    end--
+  const joinRange = (from: number, to?: number) => characters.slice(from, to).join("")
+  return [joinRange(0, start), joinRange(start, end), joinRange(end)]
+}

@@ -2,8 +2,7 @@ import { findComuna } from "@domain/comunas"
 import type { Column, ColumnRole, Row } from "@domain/tables"
 import { findColumnByRole, getCellText } from "./columnRoles"
 import { groupBy } from "./groupBy"
-import { formatNumber } from "./numbers"
-import { parseOrderItems } from "./orderItems"
+import { formatOrderItems } from "./orderItems"
 import { compareKeys, getSortKey } from "./sortRows"
 
 export interface DistrictGroup {
@@ -42,9 +41,7 @@ export function groupByDistrict(
 function formatDelivery(cellTexts: string[], index: number): string {
   const [name, phone, address, products, quantity, notes] = cellTexts
   const contact = [name, phone].filter(Boolean).join(" · ")
-  const items = parseOrderItems(products, quantity)
-    .map((item) => `${formatNumber(item.quantity)} × ${item.description}`)
-    .join(", ")
+  const items = formatOrderItems(products, quantity)
   return `${index + 1}. ${[contact, address, items, notes].filter(Boolean).join("\n   ")}`
 }
 

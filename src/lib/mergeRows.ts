@@ -7,11 +7,16 @@ import { formatNumber } from "./numbers"
 import { getProductKey, parseOrderItems, sumByProduct, sumQuantities } from "./orderItems"
 import { getInternationalDigits } from "./phoneDigits"
 import { createEmptyRow } from "./rowOperations"
-import { getComparisonKey } from "./similarity"
+import { areNearlyEqual, getComparisonKey } from "./similarity"
 import type { TableContent } from "./tableContent"
 import { assertWithinLimit } from "./tableLimits"
 
 const VALUE_SEPARATOR = " / "
+
+interface OrderCells {
+  products: string
+  quantity: string
+}
 
 function getValueKey(text: string, { kind }: Column): string {
   if (kind === "phone") return getInternationalDigits(text) ?? text
@@ -29,6 +34,12 @@ function listDistinctValues(rows: Row[], column: Column): string[] {
   )
 }
 
+function areSpellingVariants(values: string[], { role }: Column): boolean {
+  const keys = values.map(getComparisonKey)
+  const isCustomerDetail = role === "name" || role === "address"
+  return isCustomerDetail && keys.length > 1 && keys.every((key) => areNearlyEqual(key, keys[0]))
+}
+
 function getOrderKey(items: ProductItem[]): string {
   return items
     .map((item) => `${item.quantity} ${getProductKey(item.description)}`)
@@ -36,30 +47,42 @@ function getOrderKey(items: ProductItem[]): string {
     .join()
 }
 
-/** Returns the Products and Quantity cells that total the orders. A repeated order counts once. */
+/** A separator inside a description would split it in two when the list is parsed. */
+function formatListItem({ quantity, description }: ProductItem): string {
+  return `${formatNumber(quantity)} ${description.replace(/[,;]\s+|\n/g, " ")}`
+}
+
+/** Totals the orders. One that repeats an earlier order counts once. */
+function mergeOrders(orders: OrderCells[], hasQuantityColumn: boolean): OrderCells {
+  const itemLists = orders.map(({ products, quantity }) => parseOrderItems(products, quantity))
+  const distinctLists = [...groupBy(itemLists, getOrderKey).values()].map(([items]) => items)
+  if (distinctLists.length === 1) return orders[0]
+  const totals = sumByProduct(distinctLists)
+  const needsCounts = totals.length > 1 || !hasQuantityColumn
+  return {
+    products: needsCounts ? totals.map(formatListItem).join(", ") : totals[0].description,
+    quantity: formatNumber(sumQuantities(totals)),
+  }
+}
+
+/** Returns the merged Products and Quantity cells, or none when fewer than two rows have products. */
 function mergeOrderCells(rows: Row[], columns: Column[]): Partial<Row["cells"]> {
   const productsColumn = findColumnByRole(columns, "products")
   const quantityColumn = findColumnByRole(columns, "quantity")
   const orders = rows
-    .map((row) =>
-      parseOrderItems(getCellText(row, productsColumn), getCellText(row, quantityColumn)),
-    )
-    .filter((items) => items.length > 0)
-  const distinctOrders = [...new Map(orders.map((items) => [getOrderKey(items), items])).values()]
-  if (!productsColumn || distinctOrders.length < 2) return {}
-
-  const totals = sumByProduct(distinctOrders)
-  const list = totals.map((item) => `${formatNumber(item.quantity)} ${item.description}`).join(", ")
-  if (!quantityColumn) return { [productsColumn.id]: list }
-  return {
-    [productsColumn.id]: totals.length === 1 ? totals[0].description : list,
-    [quantityColumn.id]: formatNumber(sumQuantities(totals)),
-  }
+    .map((row) => ({
+      products: getCellText(row, productsColumn),
+      quantity: getCellText(row, quantityColumn),
+    }))
+    .filter((order) => order.products)
+  if (!productsColumn || orders.length < 2) return {}
+  const { products, quantity } = mergeOrders(orders, quantityColumn !== undefined)
+  return { [productsColumn.id]: products, ...(quantityColumn && { [quantityColumn.id]: quantity }) }
 }
 
 /** Writes one merged cell, with the flag and source of the row that most needs review. */
 function mergeCell(target: Row, rows: Row[], column: Column, values: string[]): Row {
-  const text = values.join(VALUE_SEPARATOR)
+  const text = areSpellingVariants(values, column) ? values[0] : values.join(VALUE_SEPARATOR)
   assertWithinLimit("cellLength", text.length)
   const flaggedRow = rows.find((row) => row.lowConfidence.includes(column.id))
   const details = (flaggedRow ?? rows.find((row) => getCellText(row, column)))?.details?.[column.id]

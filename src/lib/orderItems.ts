@@ -1,6 +1,6 @@
 import { parseProductItems, type ProductItem } from "@domain/products"
 import { foldText } from "@domain/text"
-import { parseNumber } from "./numbers"
+import { formatNumber, parseNumber } from "./numbers"
 
 /** Gives "vela" and "velas", "pan" and "panes", or "lápiz" and "lápices" the same stem. */
 function getStem(word: string): string {
@@ -34,6 +34,15 @@ export function parseOrderItems(productsText: string, quantityText: string): Pro
   }
   const isItemized = quantity === sumQuantities(items) || (items.length > 1 && hasCounts)
   return isItemized ? items : [{ quantity, description }]
+}
+
+export function formatItem({ quantity, description }: ProductItem): string {
+  return `${formatNumber(quantity)} × ${description}`
+}
+
+/** Returns the items of one order as "2 × polera, 1 × gorro". */
+export function formatOrderItems(productsText: string, quantityText: string): string {
+  return parseOrderItems(productsText, quantityText).map(formatItem).join(", ")
 }
 
 export interface ProductTotal extends ProductItem {

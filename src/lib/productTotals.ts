@@ -1,7 +1,6 @@
 import type { Column, Row } from "@domain/tables"
 import { findColumnByRole, getCellText } from "./columnRoles"
-import { formatNumber } from "./numbers"
-import { parseOrderItems, sumByProduct, type ProductTotal } from "./orderItems"
+import { formatItem, parseOrderItems, sumByProduct, type ProductTotal } from "./orderItems"
 
 /** Returns the units of each product across `rows`, largest first. */
 export function computeProductTotals(columns: Column[], rows: Row[]): ProductTotal[] {
@@ -14,6 +13,5 @@ export function computeProductTotals(columns: Column[], rows: Row[]): ProductTot
 }
 
 export function formatProductTotals(title: string, totals: ProductTotal[]): string {
-  const lines = totals.map((total) => `${formatNumber(total.quantity)} × ${total.description}`)
-  return [title, "", ...lines].join("\n").trim()
+  return [title, "", ...totals.map(formatItem)].join("\n").trim()
 }

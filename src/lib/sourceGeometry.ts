@@ -13,7 +13,8 @@ export interface Rectangle extends Size {
 
 /** The largest share of the viewport that the cell takes, which leaves its neighbours visible. */
 const MAX_CELL_SHARE = { width: 0.82, height: 0.62 }
-const MAX_ZOOM = 2.2
+/** In viewport widths per image width. */
+const MAX_ZOOM = 1.75
 
 /** Returns the size after a rotation, which is also the size before it. */
 export function rotateSize({ width, height }: Size, rotation: CellSource["rotation"]): Size {

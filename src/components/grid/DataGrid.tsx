@@ -1,6 +1,6 @@
 import type { Column, Row } from "@domain/tables"
 import { FlashList } from "@shopify/flash-list"
-import { Fragment, useCallback, useMemo, useState, type ReactNode } from "react"
+import { Fragment, useCallback, useMemo, useState, type ReactElement } from "react"
 import { Animated } from "react-native"
 import { GridHeader } from "./GridHeader"
 import { GridRow, type RowHandlers } from "./GridRow"
@@ -19,7 +19,7 @@ export interface DataGridProps extends RowHandlers {
   /** The row to highlight and scroll to. */
   focus?: RowFocus
   /** Follows the last row and does not scroll horizontally. */
-  footer?: ReactNode
+  footer?: ReactElement
   onColumnPress?: (column: Column) => void
   onEndReached?: () => void
 }
@@ -92,6 +92,8 @@ export function DataGrid({
         <FlashList
           {...scrollProps}
           data={rows}
+          // FlashList does not render an item again when only its index, and so its number, changes.
+          extraData={rows}
           renderItem={renderRow}
           keyExtractor={getRowKey}
           nestedScrollEnabled

@@ -2,6 +2,7 @@ import type { Column } from "@domain/tables"
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View, type Animated } from "react-native"
+import { Icon } from "../Icon"
 import { Text } from "../Text"
 import { PinnedView } from "./PinnedView"
 import type { GridLayout } from "./useGridLayout"
@@ -12,7 +13,7 @@ interface GridHeaderProps {
   onColumnPress?: (column: Column) => void
 }
 
-const CELL_CLASSES = "min-h-11 justify-center border-r border-divider px-2.5"
+const CELL_CLASSES = "min-h-11 flex-row items-center gap-1 border-r border-divider px-2.5"
 
 export const GridHeader = memo(function GridHeader({
   layout,
@@ -30,7 +31,13 @@ export const GridHeader = memo(function GridHeader({
       {layout.columns.map((column, index) => {
         const style = { width: layout.columnWidths[index] }
         const name = (
-          <Text variant="caption" weight="semibold" color="textMuted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="textMuted"
+            numberOfLines={2}
+            className="shrink"
+          >
             {column.name}
           </Text>
         )
@@ -44,6 +51,7 @@ export const GridHeader = memo(function GridHeader({
             style={style}
           >
             {name}
+            <Icon name="chevron-down" size={13} color="textMuted" />
           </Pressable>
         ) : (
           <View key={column.id} className={CELL_CLASSES} style={style}>

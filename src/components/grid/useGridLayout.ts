@@ -7,11 +7,12 @@ import { clamp } from "@/lib/numbers"
 import { MAX_FONT_SCALE } from "@/theme/tokens"
 
 const ROW_HEIGHT = 48
-const CHARACTER_WIDTH = { narrow: 7.3, wide: 9.3 }
+const CHARACTER_WIDTH = { narrow: 4.6, regular: 8.4, wide: 9.5 }
+const NARROW_CHARACTERS = /[ .,:/fiíjlrt]/g
 const WIDE_CHARACTERS = /[\dA-Z+$@mw]/g
 const CELL_PADDING = 22
-const FLAG_ICON_WIDTH = 18
-const COLUMN_WIDTH = { minimum: 72, maximum: 240, step: 12 }
+const ICON_WIDTH = 18
+const COLUMN_WIDTH = { minimum: 72, maximum: 240, step: 8 }
 const MIN_ROW_NUMBER_WIDTH = 44
 /** Bounds the cost of sizing, which runs after every edit. */
 const SAMPLE_ROW_COUNT = 50
@@ -27,15 +28,17 @@ export interface GridLayout {
 
 function estimateTextWidth(text: string): number {
   const wideCount = text.match(WIDE_CHARACTERS)?.length ?? 0
-  return wideCount * CHARACTER_WIDTH.wide + (text.length - wideCount) * CHARACTER_WIDTH.narrow
+  const narrowCount = text.match(NARROW_CHARACTERS)?.length ?? 0
+  const { narrow, regular, wide } = CHARACTER_WIDTH
+  return narrowCount * narrow + wideCount * wide + (text.length - narrowCount - wideCount) * regular
 }
 
 function estimateColumnWidth(column: Column, rows: Row[]): number {
   const stride = Math.ceil(rows.length / SAMPLE_ROW_COUNT)
-  let contentWidth = estimateTextWidth(column.name)
+  let contentWidth = estimateTextWidth(column.name) + ICON_WIDTH
   for (let index = 0; index < rows.length; index += stride) {
     const row = rows[index]
-    const iconWidth = row.lowConfidence.includes(column.id) ? FLAG_ICON_WIDTH : 0
+    const iconWidth = row.lowConfidence.includes(column.id) ? ICON_WIDTH : 0
     contentWidth = Math.max(contentWidth, estimateTextWidth(getCellText(row, column)) + iconWidth)
   }
   const { minimum, maximum, step } = COLUMN_WIDTH
@@ -75,7 +78,10 @@ export function useGridLayout({ columns, rows, maxRowNumber, minWidth }: GridLay
   const rowNumberWidth =
     maxRowNumber === undefined
       ? 0
-      : Math.max(MIN_ROW_NUMBER_WIDTH, Math.ceil(estimateTextWidth(` ${maxRowNumber}`) * fontScale))
+      : Math.max(
+          MIN_ROW_NUMBER_WIDTH,
+          Math.ceil(estimateTextWidth(` ${maxRowNumber} `) * fontScale),
+        )
 
   return useMemo((): GridLayout => {
     const contentWidth = contentWidths.reduce((sum, width) => sum + width, 0)

@@ -8,11 +8,15 @@ import type { ScreenProps } from "@/navigation/routes"
 import { TableEditor } from "./TableEditor"
 import { useLoadedDraft } from "./useLoadedDraft"
 
-export function EditorScreen({ route, navigation }: ScreenProps<"Editor">) {
+export function EditorScreen(props: ScreenProps<"Editor">) {
+  return <TableLoader key={props.route.params.tableId} {...props} />
+}
+
+function TableLoader({ route, navigation }: ScreenProps<"Editor">) {
   const { t } = useTranslation()
   const { tableId, rowId } = route.params
   const { draft, isLoading, error, retry } = useLoadedDraft(tableId)
-  if (draft) return <TableEditor key={tableId} draft={draft} targetRowId={rowId} />
+  if (draft) return <TableEditor draft={draft} targetRowId={rowId} />
 
   function renderStatus() {
     if (isLoading) return <ListSkeleton rowCount={6} />

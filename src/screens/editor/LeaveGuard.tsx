@@ -1,17 +1,18 @@
-import type { Table } from "@domain/tables"
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ConfirmDialog } from "@/components/ConfirmDialog"
 import { hideToast, showErrorToast } from "@/services/toast"
 import { discardDraft } from "@/store/draftStore"
+import { useTableSummary } from "@/store/tableStore"
 import { useTableSave } from "./useTableSave"
 
 /** Asks before the back button, the back gesture or Android's back key leaves unsaved changes. */
-export function LeaveGuard({ table, isDirty }: { table: Table; isDirty: boolean }) {
+export function LeaveGuard({ tableId, isDirty }: { tableId: string; isDirty: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const save = useTableSave(table.id)
+  const save = useTableSave(tableId)
+  const isSaved = useTableSummary(tableId) !== undefined
   const [blockedAction, setBlockedAction] = useState<NavigationAction>()
   usePreventRemove(isDirty, ({ data }) => {
     hideToast()
@@ -26,7 +27,7 @@ export function LeaveGuard({ table, isDirty }: { table: Table; isDirty: boolean 
   }
   const discardAndLeave = () => {
     leaveScreen()
-    discardDraft(table.id).catch(showErrorToast)
+    discardDraft(tableId).catch(showErrorToast)
   }
   return (
     <ConfirmDialog
@@ -43,7 +44,7 @@ export function LeaveGuard({ table, isDirty }: { table: Table; isDirty: boolean 
         { variant: "tonal", label: t("editor.leave.keepDraft"), onPress: leaveScreen },
         {
           variant: "destructive",
-          label: t(table.savedAt ? "editor.leave.discardChanges" : "editor.leave.discardTable"),
+          label: t(isSaved ? "editor.leave.discardChanges" : "editor.leave.discardTable"),
           onPress: discardAndLeave,
         },
       ]}

@@ -83,8 +83,10 @@ export function TableEditor({ draft, targetRowId }: { draft: Draft; targetRowId?
         focus={appliedFocus}
       />
       <EditorFooter table={table} isDirty={isDirty} />
-      {sheet && <ActiveSheet sheet={sheet} table={table} commands={commands} />}
-      <LeaveGuard table={table} isDirty={isDirty} />
+      {sheet && (
+        <ActiveSheet key={JSON.stringify(sheet)} sheet={sheet} table={table} commands={commands} />
+      )}
+      <LeaveGuard tableId={table.id} isDirty={isDirty} />
     </StackScreen>
   )
 }

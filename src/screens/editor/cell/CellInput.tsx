@@ -3,13 +3,12 @@ import type { Column, ColumnKind, ColumnRole, Row } from "@domain/tables"
 import { t } from "i18next"
 import { useState } from "react"
 import { View, type TextInputProps } from "react-native"
-import { Chip, ChipRow } from "@/components/Chip"
 import { IconButton } from "@/components/IconButton"
-import { Text } from "@/components/Text"
 import { TextField } from "@/components/TextField"
 import { cleanCellText } from "@/lib/cellOperations"
 import { listCellSuggestions } from "@/lib/cellSuggestions"
 import { inferColumnRole } from "@/lib/columnRoles"
+import { SuggestionChips } from "./SuggestionChips"
 
 const MAX_SINGLE_LINE_LENGTH = 24
 const INPUT_STYLE = { fontSize: 18, maxHeight: 132 }
@@ -53,7 +52,6 @@ interface CellInputProps {
 export function CellInput({ row, column, text, isEdited, onSubmit, ...props }: CellInputProps) {
   // Fixed at mount, since switching `multiline` replaces the native input and drops the focus.
   const [isLong] = useState(text.length > MAX_SINGLE_LINE_LENGTH || text.includes("\n"))
-  const suggestions = listCellSuggestions(row, column, text)
   const isTooLong = text.trim().length > MAX_CELL_LENGTH
   return (
     <View className="gap-1">
@@ -81,20 +79,11 @@ export function CellInput({ row, column, text, isEdited, onSubmit, ...props }: C
         {...getInputProps(column)}
         {...props}
       />
-      {suggestions.length > 0 && (
-        <View className="-mx-4 -mb-1">
-          <ChipRow>
-            {text !== "" && (
-              <Text variant="caption" color="textMuted" className="self-center">
-                {t("editor.cell.or")}
-              </Text>
-            )}
-            {suggestions.map((value) => (
-              <Chip key={value} label={value} onPress={() => props.onChangeText(value)} />
-            ))}
-          </ChipRow>
-        </View>
-      )}
+      <SuggestionChips
+        values={listCellSuggestions(row, column, text)}
+        text={text}
+        onSelect={props.onChangeText}
+      />
     </View>
   )
 }

@@ -20,6 +20,7 @@ export function SourceCrop({ source, onPress }: { source: CellSource; onPress: (
   if (image.hasFailed) return <PhotoUnavailable onRetry={image.retry} />
 
   const freeHeight = window.height - keyboardHeight - RESERVED_HEIGHT
+  if (freeHeight < 0) return null
   const viewport = {
     width: window.width - 2 * GUTTER,
     height: clamp(freeHeight, CROP_HEIGHT.minimum, CROP_HEIGHT.maximum),

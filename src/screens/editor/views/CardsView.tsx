@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list"
-import { View } from "react-native"
 import { getRowKey, type DataGridProps } from "@/components/grid/DataGrid"
 import { useScrollToRow } from "@/components/grid/useScrollToRow"
 import { RowCard } from "./RowCard"
@@ -14,8 +13,9 @@ export function CardsView({ table, rows, commands, rowNumbers, focus, footer }: 
       {...LIST_PROPS}
       {...scrollProps}
       data={rows}
+      extraData={rows}
       keyExtractor={getRowKey}
-      ListFooterComponent={<View className="-mx-4">{footer}</View>}
+      ListFooterComponent={footer}
       renderItem={({ item: row, index }) => (
         <RowCard
           row={row}

@@ -4,6 +4,7 @@ import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Badge } from "@/components/Badge"
+import { CardSlice } from "@/components/Card"
 import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
 import { ListRow } from "@/components/ListRow"
@@ -12,7 +13,6 @@ import { findColumnByRole } from "@/lib/columnRoles"
 import { formatDeliveryList, groupByDistrict, type DistrictGroup } from "@/lib/districts"
 import type { EditorProps } from "../editorProps"
 import { getOrderField } from "../orderFields"
-import { CardSegment } from "./CardSegment"
 import { ShareHeader, shareText } from "./ShareHeader"
 import { ViewMessage } from "./ViewMessage"
 import { LIST_PROPS, type ViewProps } from "./viewProps"
@@ -44,6 +44,10 @@ function DistrictHeading({ group, onShare }: { group: DistrictGroup; onShare: ()
       />
     </View>
   )
+}
+
+function GroupGap({ trailingItem }: { trailingItem: DistrictItem }) {
+  return trailingItem.row ? null : <View className="h-3" />
 }
 
 function DeliveryRow({ row, table, commands }: EditorProps & { row: Row }) {
@@ -101,6 +105,7 @@ export function DistrictsView({ table, rows, commands }: ViewProps) {
       data={items}
       keyExtractor={({ group, row }) => row?.id ?? `heading/${group.rows[0].id}`}
       getItemType={({ row }) => (row ? "row" : "heading")}
+      ItemSeparatorComponent={GroupGap}
       ListHeaderComponent={
         <ShareHeader
           title={t("editor.districts.orderCount", { count: rows.length })}
@@ -110,13 +115,13 @@ export function DistrictsView({ table, rows, commands }: ViewProps) {
         />
       }
       renderItem={({ item: { group, row } }) => (
-        <CardSegment isFirst={!row} isLast={row === group.rows[group.rows.length - 1]}>
+        <CardSlice isFirst={!row} isLast={row === group.rows[group.rows.length - 1]}>
           {row ? (
             <DeliveryRow row={row} table={table} commands={commands} />
           ) : (
             <DistrictHeading group={group} onShare={() => shareText(formatGroups([group]))} />
           )}
-        </CardSegment>
+        </CardSlice>
       )}
     />
   )

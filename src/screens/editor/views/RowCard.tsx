@@ -59,7 +59,7 @@ export const RowCard = memo(function RowCard({ row, rowNumber, columns, commands
   const { t } = useTranslation()
   const headingColumn = findColumnByRole(columns, "name") ?? columns[0]
   return (
-    <View className="pb-2.5 pt-0.5">
+    <View className="px-4 pb-2.5 pt-0.5">
       <Card>
         <View className="border-b border-divider p-1.5">
           <CardField isHeading row={row} column={headingColumn} onPress={commands.openCell} />

@@ -18,7 +18,7 @@ interface ShareHeaderProps {
 /** The summary above a list, with a button that shares the list as plain text. */
 export function ShareHeader({ title, subtitle, shareLabel, getSharedText }: ShareHeaderProps) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2 pb-3 pt-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pb-3 pt-1">
       <View>
         <Text variant="section">{title}</Text>
         <Text variant="caption" color="textMuted">

@@ -2,12 +2,12 @@ import { FlashList } from "@shopify/flash-list"
 import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { CardSlice } from "@/components/Card"
 import { Meter } from "@/components/Meter"
 import { Text } from "@/components/Text"
 import { formatNumber } from "@/lib/numbers"
 import { sumQuantities, type ProductTotal } from "@/lib/orderItems"
 import { computeProductTotals, formatProductTotals } from "@/lib/productTotals"
-import { CardSegment } from "./CardSegment"
 import { ShareHeader } from "./ShareHeader"
 import { ViewMessage } from "./ViewMessage"
 import { LIST_PROPS, type ViewProps } from "./viewProps"
@@ -72,9 +72,9 @@ export function TotalsView({ table, rows, commands }: ViewProps) {
         />
       }
       renderItem={({ item: total, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === totals.length - 1}>
+        <CardSlice isFirst={index === 0} isLast={index === totals.length - 1}>
           <TotalRow total={total} maxQuantity={Math.max(1, totals[0].quantity)} />
-        </CardSegment>
+        </CardSlice>
       )}
     />
   )

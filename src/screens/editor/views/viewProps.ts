@@ -8,7 +8,7 @@ export interface ViewProps extends EditorProps {
 }
 
 export const LIST_PROPS = {
-  contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  contentContainerStyle: { paddingBottom: GUTTER },
   keyboardShouldPersistTaps: "handled",
   keyboardDismissMode: "on-drag",
   maintainVisibleContentPosition: { disabled: true },
