@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY, getHeight, getUnionBox, getWidth } from "../geometry.ts"
+import { getCenterX, getCenterY, getHeight, getUnionBox } from "../geometry.ts"
 import { getMedian } from "../statistics.ts"
 import { createLineFromText } from "../textLine.ts"
 import type { Box, Page, Point, TextLine } from "../types.ts"
@@ -7,17 +7,17 @@ import { createGrayRaster } from "./raster/grayRaster.ts"
 import { findInkBoxes } from "./raster/inkBoxes.ts"
 import { createInkMask, type InkMask } from "./raster/inkMask.ts"
 import { removePaperPattern } from "./raster/paperPattern.ts"
+import { splitStackedLines } from "./raster/stackedLines.ts"
 import { traceRulings } from "./raster/traceRulings.ts"
 
 import { findWords } from "./raster/words.ts"
 import { fitFlattening } from "./structure/flattening.ts"
 import type { Fragment, Layout, Ruling } from "./types.ts"
 
-/** A narrow box taller than this many text heights holds lone characters of several rows. */
-const MAX_NARROW_LINE_HEIGHT = 2
+/** A line is read again when an edge of its box moves by more than this share of its height. */
+const MAX_EDGE_SHIFT = 0.25
 
-/** A line is read again when its ink passes its box by more than this share of its height. */
-const MAX_CLIPPED_INK = 0.22
+const EDGES = ["left", "top", "right", "bottom"] as const
 
 type Flatten = (point: Point) => Point
 
@@ -25,14 +25,8 @@ export function getTextHeight(lines: readonly TextLine[]): number {
   return getMedian(lines.map(({ box }) => getHeight(box)))
 }
 
-function isClipped(box: Box, inkBox: Box): boolean {
-  const clippedLength = Math.max(
-    box.left - inkBox.left,
-    box.top - inkBox.top,
-    inkBox.right - box.right,
-    inkBox.bottom - box.bottom,
-  )
-  return clippedLength > MAX_CLIPPED_INK * getHeight(box)
+function hasMoved(box: Box, inkBox: Box): boolean {
+  return EDGES.some((edge) => Math.abs(inkBox[edge] - box[edge]) > MAX_EDGE_SHIFT * getHeight(box))
 }
 
 function createFragment(
@@ -41,7 +35,7 @@ function createFragment(
   mask: InkMask,
   flatten: Flatten,
 ): Fragment {
-  const needsReading = detectedLine.text === "" || isClipped(detectedLine.box, inkBox)
+  const needsReading = detectedLine.text === "" || hasMoved(detectedLine.box, inkBox)
   const line = needsReading ? { ...detectedLine, box: inkBox } : detectedLine
   const words = findWords(line, mask)
   const center = { x: getCenterX(line.box), y: getCenterY(line.box) }
@@ -85,12 +79,12 @@ export function analyzeLayout(page: Page): Layout {
   const drawnRulings = removePaperPattern(allRulings, textRegion, textHeight)
   const mask = createInkMask(raster, allRulings)
 
-  const lines = page.lines.filter(
-    ({ box }) => getHeight(box) <= Math.max(getWidth(box), MAX_NARROW_LINE_HEIGHT * textHeight),
+  const parts = page.lines.flatMap((line) =>
+    splitStackedLines(line.box, mask).map((box) => ({ line, box })),
   )
   const { grownBoxes, unreadBoxes } = findInkBoxes(
     mask,
-    lines.map(({ box }) => box),
+    parts.map(({ box }) => box),
     widenToRulings(textRegion, drawnRulings.vertical),
     textHeight,
   )
@@ -98,7 +92,7 @@ export function analyzeLayout(page: Page): Layout {
   return {
     textHeight,
     fragments: [
-      ...lines.map((line, index) => createFragment(line, grownBoxes[index], mask, flatten)),
+      ...parts.map(({ line }, index) => createFragment(line, grownBoxes[index], mask, flatten)),
       ...unreadBoxes.map((box) => createFragment(createLineFromText("", box), box, mask, flatten)),
     ],
     rulings: {

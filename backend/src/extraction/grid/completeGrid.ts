@@ -1,6 +1,7 @@
-import { sumBy } from "es-toolkit"
-import type { Page, TextLine } from "../types.ts"
-import { filterColumns, getCellText, isCellFilled } from "./gridCells.ts"
+import { sumBy, unzip } from "es-toolkit"
+import { getHeight } from "../geometry.ts"
+import type { Box, Page, TextLine } from "../types.ts"
+import { filterColumns, isCellFilled } from "./gridCells.ts"
 import type { Grid, GridCell, PendingRegion } from "./types.ts"
 
 /** Stray ink is a stain unless its characters are on average at least this probable. */
@@ -8,6 +9,12 @@ const MIN_CLEAR_PROBABILITY = 0.8
 /** A second reading replaces the first unless it keeps less than this share of its legibility. */
 const MIN_LEGIBILITY_SHARE = 0.7
 const MAX_MARK_LEGIBILITY = 1.8
+/** In heights of the region. */
+const MAX_UNREAD_WIDTH = 0.35
+
+interface ReadRegion extends PendingRegion {
+  reading: TextLine
+}
 
 /** The expected number of correctly read letters and digits. */
 function getLegibility(spans: TextLine[]): number {
@@ -15,15 +22,40 @@ function getLegibility(spans: TextLine[]): number {
   return sumBy(characters, ({ text, probability }) => (/[\p{L}\d]/u.test(text) ? probability : 0))
 }
 
+/** Whether `spans` leave about a character of the ink at either end of `box` unread. */
+function leavesInkUnread(box: Box, spans: TextLine[]): boolean {
+  const characters = spans.flatMap((span) => span.characters)
+  if (characters.length === 0) return false
+  const unreadWidth = Math.max(
+    characters[0].left - box.left,
+    box.right - characters[characters.length - 1].right,
+  )
+  return unreadWidth > MAX_UNREAD_WIDTH * getHeight(box)
+}
+
 /** The spans that stand for `region` of `cell`, given its new `reading`. */
-function selectSpans(cell: GridCell, region: PendingRegion, reading: TextLine): TextLine[] {
-  if (region.spans.some((span) => span.text !== "")) {
-    return getLegibility([reading]) > MIN_LEGIBILITY_SHARE * getLegibility(region.spans)
+function selectSpans(cell: GridCell, { spans, reading }: ReadRegion): TextLine[] {
+  if (spans.some((span) => span.text !== "")) {
+    return getLegibility([reading]) > MIN_LEGIBILITY_SHARE * getLegibility(spans)
       ? [reading]
-      : region.spans
+      : spans
   }
   const isClear = getLegibility([reading]) > MIN_CLEAR_PROBABILITY * reading.text.length
-  return isClear || getCellText(cell) === "" ? [reading] : []
+  return isClear || !isCellFilled(cell) ? [reading] : []
+}
+
+function completeCell(cell: GridCell, regionBySpan: Map<TextLine, ReadRegion>): GridCell {
+  const completed: GridCell = { ...cell, spans: [] }
+  for (const span of cell.spans) {
+    const region = regionBySpan.get(span)
+    if (!region) completed.spans.push(span)
+    else if (span === region.spans[0]) {
+      const spans = selectSpans(cell, region)
+      completed.spans.push(...spans)
+      completed.isUncertain ||= leavesInkUnread(region.box, spans)
+    }
+  }
+  return completed
 }
 
 /** False for the holes of a spiral binding and similar marks, which read as unclear characters. */
@@ -40,22 +72,13 @@ function hasText(column: GridCell[]): boolean {
 /** Reads the ink that the detector missed or clipped, and the parts of lines that were split. */
 export async function completeGrid(page: Page, grid: Grid): Promise<Grid> {
   const regions = grid.pendingRegions
+  if (regions.length === 0 && unzip(grid.rows).every(hasText)) return grid
   const readings = await page.readRegions(regions.map(({ box }) => box))
-  const regionIndexBySpan = new Map(
-    regions.flatMap(({ spans }, index) => spans.map((span) => [span, index])),
+  const readRegions = regions.map((region, index) => ({ ...region, reading: readings[index] }))
+  const regionBySpan = new Map(
+    readRegions.flatMap((region) => region.spans.map((span) => [span, region])),
   )
-
-  const completeCell = (cell: GridCell): GridCell => ({
-    ...cell,
-    spans: cell.spans.flatMap((span) => {
-      const index = regionIndexBySpan.get(span)
-      if (index === undefined) return span
-      return span === regions[index].spans[0]
-        ? selectSpans(cell, regions[index], readings[index])
-        : []
-    }),
-  })
-  const rows = grid.rows.map((row) => row.map(completeCell))
+  const rows = grid.rows.map((row) => row.map((cell) => completeCell(cell, regionBySpan)))
   return {
     ...grid,
     rows: filterColumns(rows, hasText).filter((row) => row.some(isCellFilled)),

@@ -1,15 +1,18 @@
 import { sumBy } from "es-toolkit"
-import type { Page } from "../types.ts"
+import type { Page, TextLine } from "../types.ts"
 import { analyzeLayout, getTextHeight } from "./analyzeLayout.ts"
 import { filterColumns, isCellFilled } from "./gridCells.ts"
+import { mergeIntervals } from "./intervals.ts"
 import { arrangeTable } from "./structure/arrangeTable.ts"
 import { findPendingRegions } from "./structure/pendingRegions.ts"
 import { groupTextRows } from "./structure/textRows.ts"
 import type { Fragment, Grid, GridCell } from "./types.ts"
 
 const MIN_TABLE_SIZE = 2
-/** A page where fewer text rows than this share hold several lines is rejected without its raster. */
+/** A page where fewer text rows than this share have a wide gap is rejected without its raster. */
 const MIN_DIVIDED_ROW_SHARE = 0.25
+/** In text heights. */
+const MIN_DIVIDING_GAP = 0.7
 
 function createGridCell(fragments: Fragment[]): GridCell {
   return {
@@ -24,6 +27,11 @@ function getGridScore(cells: GridCell[], outsideCount: number): number {
   const insideCount = sumBy(cells, ({ spans }) => spans.length)
   const certainCount = cells.filter((cell) => isCellFilled(cell) && !cell.isUncertain).length
   return (certainCount / cells.length) * (insideCount / (insideCount + outsideCount))
+}
+
+function isDivided(row: TextLine[], textHeight: number): boolean {
+  const characters = row[0].characters.filter(({ text }) => text !== " ")
+  return row.length > 1 || mergeIntervals(characters, MIN_DIVIDING_GAP * textHeight).length > 1
 }
 
 /** Arranges any page as a grid. Plain lines of text give a single column. */
@@ -51,8 +59,9 @@ export function buildGrid(page: Page): Grid {
  * two rows or columns. Pass an accepted grid to `completeGrid` before decoding its cells.
  */
 export function detectGrid(page: Page): Grid | undefined {
-  const textRows = groupTextRows(page.lines, getTextHeight(page.lines))
-  const dividedRowCount = textRows.filter((row) => row.length > 1).length
+  const textHeight = getTextHeight(page.lines)
+  const textRows = groupTextRows(page.lines, textHeight)
+  const dividedRowCount = textRows.filter((row) => isDivided(row, textHeight)).length
   if (dividedRowCount < Math.max(MIN_TABLE_SIZE, MIN_DIVIDED_ROW_SHARE * textRows.length)) {
     return undefined
   }

@@ -49,7 +49,7 @@ export interface Layout {
 export interface GridCell {
   /** In reading order. A span with empty text is ink that is unread or illegible. */
   spans: TextLine[]
-  /** Whether the row or column of the cell's text is in doubt. */
+  /** Whether the text may belong to another cell, or leaves some of the cell's ink unread. */
   isUncertain: boolean
 }
 

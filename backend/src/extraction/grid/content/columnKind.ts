@@ -9,11 +9,17 @@ import { getMatchShare, isNumericText } from "./valueTypes.ts"
 const MIN_MATCH_SHARE = 0.5
 const MAX_SAMPLE_COUNT = 12
 
+/** Letters joined to digits, as in "TX-492" or "30ml". */
+function isCode(text: string): boolean {
+  return /^\p{L}+-?\d+\p{L}*$|^\d+\p{L}+$/u.test(text)
+}
+
 /** The first kind that enough values match applies. */
 const PATTERN_KINDS: [FieldKind, (text: string) => boolean][] = [
   ["rut", (text) => /-\s*[\dk]$/i.test(text) && cleanRut(text).isValid],
   ["phone", (text) => !/[.,$]/.test(text) && cleanPhone(text).isValid],
   ["email", (text) => text.includes("@")],
+  ["text", isCode],
   ["number", isNumericText],
 ]
 const LANGUAGE_KINDS = ["text", "name", "district", "address", "products"] as const

@@ -1,5 +1,6 @@
 import { padBox } from "../../geometry.ts"
-import { convertToGray, getLevelQuantiles, MAX_LEVEL } from "../../image/bitmap.ts"
+import { convertToGray, MAX_LEVEL } from "../../image/bitmap.ts"
+import { measureInkLevels } from "../../image/inkLevels.ts"
 import { clamp, getMedian } from "../../statistics.ts"
 import type { Box, Page, PageRaster } from "../../types.ts"
 
@@ -13,7 +14,6 @@ export interface GrayRaster extends PageRaster {
 
 /** In text heights. With this margin, most of a line's box is paper even for bold text. */
 const LINE_PADDING = 0.15
-const LEVEL_FRACTIONS = [0.03, 0.5, 0.97]
 
 /** The pixel range of `box`, clipped to the raster. `right` and `bottom` are exclusive. */
 export function getPixelBox({ width, height, scale }: PageRaster, box: Box): Box {
@@ -36,10 +36,10 @@ function getBoxLevels(raster: PageRaster, box: Box): Uint8Array {
 }
 
 function measureLine(raster: PageRaster, box: Box) {
-  const [dark, paper, light] = getLevelQuantiles(getBoxLevels(raster, box), LEVEL_FRACTIONS)
-  const isLightOnDark = light - paper > paper - dark
-  const contrast = (light - dark) / Math.max(1, isLightOnDark ? MAX_LEVEL - dark : light)
-  return { box, paper, isLightOnDark, contrast }
+  const { paper, contrast } = measureInkLevels(getBoxLevels(raster, box))
+  const isLightOnDark = contrast > 0
+  const maxContrast = Math.max(1, isLightOnDark ? MAX_LEVEL - paper : paper)
+  return { box, paper, isLightOnDark, contrast: Math.abs(contrast) / maxContrast }
 }
 
 function fillBox(raster: PageRaster, box: Box, level: number): void {

@@ -1,5 +1,5 @@
 import { groupBy } from "es-toolkit"
-import { padBox } from "../../geometry.ts"
+import { getHeight, padBox } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import type { ByDirection, Ruling } from "../types.ts"
@@ -84,7 +84,11 @@ export function removePaperPattern(
     ruling.every(({ y }) => y < frame.top || y > frame.bottom),
   )
   // The empty rows of a form or a spreadsheet look alike, but have column rulings as faint.
-  const faintVertical = vertical.filter((ruling) => getContrast(ruling) <= maxContrast)
+  const faintVertical = vertical.filter(
+    (ruling) =>
+      getContrast(ruling) <= maxContrast &&
+      2 * (ruling[ruling.length - 1].y - ruling[0].y) > getHeight(textRegion),
+  )
   const isLined =
     (hasUnusedLines || drawn.length >= MIN_DRAWN_ROW_RULING_COUNT) &&
     faintVertical.length <= MAX_MARGIN_LINE_COUNT &&

@@ -1,5 +1,5 @@
 import { minBy, partition } from "es-toolkit"
-import { getCenterY } from "../../geometry.ts"
+import { getCenterY, getWidth } from "../../geometry.ts"
 import type { Fragment, FragmentRow, Layout } from "../types.ts"
 import { assignColumns } from "./assignColumns.ts"
 import { getFragmentBox, isNoiseRow } from "./fragments.ts"
@@ -10,19 +10,24 @@ import { removeSpreadsheetChrome } from "./spreadsheet.ts"
 import { findTableRange } from "./tableRange.ts"
 import { getRowCenter, groupTextRows } from "./textRows.ts"
 
-/** Unread ink farther than this many text heights from every row of text is not text. */
-const MAX_INK_OFFSET = 0.6
+// Lengths are in text heights.
+/** Narrower unread ink is a mark, which counts as text only beside other text. */
+const MIN_WORD_WIDTH = 1.8
+const MAX_MARK_OFFSET = 0.6
 
 function findTextRows({ fragments, textHeight }: Layout): Fragment[][] {
-  const [unread, read] = partition(fragments, ({ line }) => line.text === "")
-  const rows = groupTextRows(read, textHeight)
-    .filter((row) => !isNoiseRow(row))
+  const [marks, texts] = partition(
+    fragments,
+    ({ line, box }) => line.text === "" && getWidth(box) < MIN_WORD_WIDTH * textHeight,
+  )
+  const rows = groupTextRows(texts, textHeight)
+    .filter((row) => !isNoiseRow(row) || row.some(({ line }) => line.text === ""))
     .map((row) => ({ row, center: getRowCenter(row) }))
-  for (const fragment of unread) {
+  for (const fragment of marks) {
     const getOffset = ({ center }: { center: number }) =>
       Math.abs(center - getCenterY(fragment.box))
     const nearest = minBy(rows, getOffset)
-    if (nearest && getOffset(nearest) < MAX_INK_OFFSET * textHeight) nearest.row.push(fragment)
+    if (nearest && getOffset(nearest) < MAX_MARK_OFFSET * textHeight) nearest.row.push(fragment)
   }
   return rows.map(({ row }) => row.sort((first, second) => first.box.left - second.box.left))
 }
@@ -39,7 +44,7 @@ function arrangeTextRows(textRows: Fragment[][], layout: Layout): FragmentRow[] 
 export function arrangeTable(layout: Layout): { rows: FragmentRow[]; outside: Fragment[] } {
   const textRows = removeSpreadsheetChrome(findTextRows(layout))
   const pageRows = arrangeTextRows(textRows, layout)
-  const tableRows = pageRows.slice(...findTableRange(pageRows, layout.textHeight))
+  const tableRows = pageRows.slice(...findTableRange(pageRows, layout))
   if (tableRows.length === pageRows.length) return { rows: pageRows, outside: [] }
 
   // Titles and notes distort the columns, so the table is arranged again without them.

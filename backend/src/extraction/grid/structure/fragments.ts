@@ -1,10 +1,10 @@
 import { getCenterX, getUnionBox } from "../../geometry.ts"
 import { sliceLineByX } from "../../textLine.ts"
-import type { Box } from "../../types.ts"
-import { getLength } from "../intervals.ts"
+import type { Box, LineCharacter } from "../../types.ts"
+import { containsPosition, getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow } from "../types.ts"
 
-const MIN_LONE_CHARACTER_PROBABILITY = 0.9
+const MIN_CLEAR_PROBABILITY = 0.9
 
 export function getFragmentText(fragments: Fragment[]): string {
   return fragments
@@ -20,7 +20,7 @@ export function isNoiseRow(row: Fragment[]): boolean {
     .filter(({ text }) => /[\p{L}\d]/u.test(text))
   return (
     characters.length <= 1 &&
-    characters.every(({ probability }) => probability < MIN_LONE_CHARACTER_PROBABILITY)
+    characters.every(({ probability }) => probability < MIN_CLEAR_PROBABILITY)
   )
 }
 
@@ -57,5 +57,12 @@ export function sliceFragment(fragment: Fragment, start: number, end: number): F
     bottom: line.box.bottom + drop,
   }
   const slice = sliceLineByX(line, start - xShift, end - xShift)
-  return [{ ...fragment, line: { ...slice, box: pageBox }, words, box, needsReading: true }]
+  const isClearAndOnInk = (character: LineCharacter) =>
+    character.probability >= MIN_CLEAR_PROBABILITY &&
+    containsPosition(pageBox, getCenterX(character))
+  const needsReading =
+    fragment.needsReading ||
+    slice.text === "" ||
+    !slice.characters.every((character) => character.text === " " || isClearAndOnInk(character))
+  return [{ ...fragment, line: { ...slice, box: pageBox }, words, box, needsReading }]
 }

@@ -1,7 +1,7 @@
 import { getMedian, getQuantile } from "../../statistics.ts"
 import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
 import type { FragmentRow, Layout } from "../types.ts"
-import { getFragmentText, joinRows } from "./fragments.ts"
+import { countFilledCells, getFragmentText, joinRows } from "./fragments.ts"
 import { measureBoundaries, type RowBoundary } from "./rowBoundaries.ts"
 import { getRowCenter } from "./textRows.ts"
 
@@ -107,6 +107,7 @@ function countHeaderLines(rows: FragmentRow[], boundaries: RowBoundary[]): numbe
     const labels = texts[index + 1].filter((text, column) => text !== "" && isNumeric[column])
     return (
       isDrawn ||
+      countFilledCells(rows[0]) < 2 ||
       distance > MAX_LINE_DISTANCE ||
       labels.length < 2 ||
       !labels.every(isLabel) ||

@@ -4,8 +4,10 @@ import type { Fragment, FragmentRow } from "../types.ts"
 import { assignColumns } from "./assignColumns.ts"
 import type { Separator } from "./separators.ts"
 
-/** A narrower gap, in text heights, may be spaces that line up by chance. */
+// Gaps are in text heights. Narrower ones may be spaces that line up by chance.
 const MIN_CERTAIN_GAP = 1.6
+const MIN_HEADER_GAP = 0.5
+
 const MIN_NARROW_GAP_ROW_SHARE = 0.7
 
 /** How the cells on either side of the separator at `index` relate. */
@@ -15,7 +17,8 @@ function measureSeparator(rows: FragmentRow[], index: number) {
   const gaps = rows.map((row) => getLeftEdge(row) - getRightEdge(row))
   return {
     index,
-    dividesFirstRow: Number.isFinite(gaps[0]),
+    /** NaN unless the first row has text on both sides. */
+    headerGap: gaps[0],
     gaps: gaps.filter(Number.isFinite),
     clearance:
       getMedian(rows.map(getLeftEdge).filter(Number.isFinite)) -
@@ -33,15 +36,15 @@ export function pruneSeparators(
   textHeight: number,
 ): Separator[] {
   const rows = textRows.map((row) => assignColumns(row, separators, textHeight))
+  const isSpurious = ({ gaps, headerGap }: ReturnType<typeof measureSeparator>) => {
+    if (getMedian(gaps) >= MIN_CERTAIN_GAP * textHeight) return false
+    if (Number.isNaN(headerGap)) return gaps.length < MIN_NARROW_GAP_ROW_SHARE * rows.length
+    return headerGap < MIN_HEADER_GAP * textHeight
+  }
   const spurious = range(separators.length)
     .filter((index) => separators[index].rulings.length === 0)
     .map((index) => measureSeparator(rows, index))
-    .filter(
-      ({ gaps, dividesFirstRow }) =>
-        !dividesFirstRow &&
-        getMedian(gaps) < MIN_CERTAIN_GAP * textHeight &&
-        gaps.length < MIN_NARROW_GAP_ROW_SHARE * rows.length,
-    )
+    .filter(isSpurious)
   const weakest = minBy(spurious, ({ clearance }) => clearance)
   return weakest
     ? pruneSeparators(textRows, separators.toSpliced(weakest.index, 1), textHeight)

@@ -55,7 +55,7 @@ function hasRulingBetween(upper: Fragment[], lower: Fragment[], layout: Layout):
   return ruledWidth >= MIN_RULED_WIDTH_SHARE * getWidth(bounds)
 }
 
-function hasFillEdgeBetween(pairs: LinePair[], layout: Layout): boolean {
+function hasFillEdgeBetween(pairs: Omit<LinePair, "columnWidth">[], layout: Layout): boolean {
   const edgePairs = pairs.filter(({ upper, lower }) =>
     layout.hasFillEdge(upper[0].line.box, lower[0].line.box),
   )
@@ -74,9 +74,11 @@ function measureBoundary(
     const lower = groupTextRows(lowerRow[index], textHeight).at(0)
     return upper && lower ? { upper, lower, columnWidth } : []
   })
-  const distances = (
+  const nearestLines =
     pairs.length > 0 ? pairs : [{ upper: upperRow.flat(), lower: lowerRow.flat() }]
-  ).map(({ upper, lower }) => getRowCenter(lower) - getRowCenter(upper))
+  const distances = nearestLines.map(
+    ({ upper, lower }) => getRowCenter(lower) - getRowCenter(upper),
+  )
   const nearDistances = distances.filter(
     (distance) => distance < Math.min(...distances) + textHeight / 2,
   )
@@ -88,7 +90,7 @@ function measureBoundary(
   return {
     distance: getMean(nearDistances) / textHeight,
     hasRuling: hasRulingBetween(upperRow.flat(), lowerRow.flat(), layout),
-    hasFillEdge: hasFillEdgeBetween(pairs, layout),
+    hasFillEdge: hasFillEdgeBetween(nearestLines, layout),
     isCertain:
       pairs.some(areSeparateNumbers) || hasSpanningText(upperRow) || hasSpanningText(lowerRow),
     resemblesNewRow: filledCount >= Math.max(2, countFilledCells(upperRow)) && !startsInLowerCase,

@@ -20,7 +20,7 @@ const COLUMN_GAP = 1.1
 const RULING_TOLERANCE = 0.3
 
 // A gap of at least `COLUMN_GAP` gives one vote for a separator within it.
-const WORD_GAP_VOTE = 0.02
+const WORD_GAP_VOTE = -0.02
 const CROSSING_VOTE = -1.5
 /** A row without a column gap may be a title or a note, which says little about the columns. */
 const PROSE_CROSSING_VOTE = -0.4

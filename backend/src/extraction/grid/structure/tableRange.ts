@@ -1,6 +1,7 @@
+import { getVerticalOverlap } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
-import type { FragmentRow } from "../types.ts"
+import type { FragmentRow, Layout } from "../types.ts"
 import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
 
 /** A full row fills at least this share of the cells that a typical row fills. */
@@ -21,6 +22,8 @@ interface RowSummary {
   isRegular: boolean
   isSpanning: boolean
   isFull: boolean
+  /** Lies beside a vertical ruling. */
+  isRuled: boolean
   /** Has words above numeric columns, and no number. */
   hasLabels: boolean
   /** Has numbers, and no words, in the numeric columns. */
@@ -29,7 +32,7 @@ interface RowSummary {
   gapAbove: number
 }
 
-function summarizeRows(rows: FragmentRow[], textHeight: number): RowSummary[] {
+function summarizeRows(rows: FragmentRow[], { rulings, textHeight }: Layout): RowSummary[] {
   const texts = rows.map((row) => row.map(getFragmentText))
   const isNumeric = findNumericColumns(texts)
   const filledCounts = rows.map(countFilledCells)
@@ -48,6 +51,9 @@ function summarizeRows(rows: FragmentRow[], textHeight: number): RowSummary[] {
       isRegular: filledCount > 1 && !isSpanning,
       isSpanning,
       isFull,
+      isRuled: rulings.vertical.some(
+        (ruling) => 2 * getVerticalOverlap(ruling, boxes[index]) > textHeight,
+      ),
       hasLabels: values.length > 0 && !texts[index].some(isNumericText),
       hasValues: values.length > 0 && values.every(isNumericText),
       score:
@@ -92,17 +98,25 @@ function findStart(rows: RowSummary[]): number {
   return start
 }
 
+/** The index of the header at the top of the vertical rulings, or 0 if they do not start at one. */
+function skipUnruledRows(rows: RowSummary[]): number {
+  const index = rows.findIndex((row) => row.isRuled)
+  if (index <= 0 || !rows[index].isFull || rows[index].hasValues) return 0
+  const continuesAbove = rows[index - 1].score >= 1 && rows[index].gapAbove < MAX_ADJACENT_GAP
+  const hasDataAbove =
+    rows.slice(0, index).filter((row) => row.isFull).length > MAX_PREAMBLE_ROW_COUNT
+  return continuesAbove || hasDataAbove ? 0 : index
+}
+
 /** The range [start, end) of `rows` without the titles above the table and distant text below it. */
-export function findTableRange(
-  rows: FragmentRow[],
-  textHeight: number,
-): [start: number, end: number] {
-  const summaries = summarizeRows(rows, textHeight)
-  const lastRegularIndex = summaries.findLastIndex((row) => row.isRegular)
-  if (lastRegularIndex === -1) return [0, rows.length]
-  const offset = skipProse(summaries)
+export function findTableRange(rows: FragmentRow[], layout: Layout): [start: number, end: number] {
+  const summaries = summarizeRows(rows, layout)
+  if (!summaries.some((row) => row.isRegular)) return [0, rows.length]
+  const lastDataIndex = summaries.findLastIndex((row) => row.isRegular && !row.hasLabels)
+  const offset = Math.max(skipProse(summaries), skipUnruledRows(summaries))
+  const start = offset + findStart(summaries.slice(offset))
   const end = summaries.findIndex(
-    (row, index) => index > lastRegularIndex && row.gapAbove > MAX_TRAILING_GAP,
+    (row, index) => index > Math.max(start, lastDataIndex) && row.gapAbove > MAX_TRAILING_GAP,
   )
-  return [offset + findStart(summaries.slice(offset)), end === -1 ? rows.length : end]
+  return [start, end === -1 ? rows.length : end]
 }
