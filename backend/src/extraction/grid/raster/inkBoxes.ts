@@ -1,6 +1,7 @@
 import { maxBy } from "es-toolkit"
 import { findBlobs } from "../../detection/findBlobs.ts"
 import {
+  getCenterY,
   getHeight,
   getHorizontalOverlap,
   getUnionBox,
@@ -55,17 +56,29 @@ function joinStrokes(strokes: Box[], maxGap: number): Box[] {
   return runs
 }
 
+/** For each horizontal band, one text height high, the indexes of the boxes in or next to it. */
+function indexByBand(boxes: Box[], textHeight: number): Map<number, number[]> {
+  const bands = new Map<number, number[]>()
+  boxes.forEach(({ top, bottom }, index) => {
+    for (let band = Math.floor(top / textHeight) - 1; band <= bottom / textHeight + 1; band++) {
+      bands.set(band, [...(bands.get(band) ?? []), index])
+    }
+  })
+  return bands
+}
+
 /**
  * Compares the detector's `lineBoxes` with the ink, since it clips handwriting and misses lone
  * characters. Returns each box grown to its strokes, and the boxes of the ink that none covers.
  */
 export function findInkBoxes(mask: InkMask, lineBoxes: Box[], region: Box, textHeight: number) {
   const grownBoxes = [...lineBoxes]
-  const lineIndexes = [...lineBoxes.keys()]
+  const bands = indexByBand(lineBoxes, textHeight)
   const searchRegion = padBox(region, SEARCH_MARGIN * textHeight)
   const unreadStrokes: Box[] = []
   for (const stroke of findStrokes(mask, textHeight)) {
     if (getCoveredShare(stroke, searchRegion) === 0) continue
+    const lineIndexes = bands.get(Math.floor(getCenterY(stroke) / textHeight)) ?? []
     const index = maxBy(lineIndexes, (lineIndex) => getCoveredShare(stroke, lineBoxes[lineIndex]))
     if (index !== undefined && getCoveredShare(stroke, lineBoxes[index]) >= MIN_OWNED_SHARE) {
       const limit = padBox(lineBoxes[index], MAX_VERTICAL_GROWTH * textHeight)

@@ -1,5 +1,5 @@
 import { range, sumBy } from "es-toolkit"
-import { getCenterX, getUnionBox } from "../../geometry.ts"
+import { getCenterX } from "../../geometry.ts"
 import { clamp, getMedian } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import { containsPosition, getGaps, getLength, mergeIntervals } from "../intervals.ts"
@@ -24,6 +24,7 @@ const WORD_GAP_VOTE = -0.02
 const CROSSING_VOTE = -1.5
 /** A row without a column gap may be a title or a note, which says little about the columns. */
 const PROSE_CROSSING_VOTE = -0.4
+const MIN_WIDE_GAP_VOTE = 0.5
 const MIN_VOTES = 0.8
 
 const MIN_RULED_ROW_SHARE = 0.5
@@ -85,7 +86,8 @@ function getRowVotes(row: Fragment[], textHeight: number): Vote[] {
 }
 
 /** The middle of the first run of positions that has the largest sum of votes. */
-function findBestPosition(votes: Vote[], bounds: Interval, binWidth: number): number {
+function findBestPosition(votes: Vote[], binWidth: number): number {
+  const [bounds] = mergeIntervals(votes, Infinity)
   const getBin = (x: number) => Math.round((x - bounds.left) / binWidth)
   const totals = range(getBin(bounds.right) + 1).fill(0)
   for (const { left, right, weight } of votes) {
@@ -97,23 +99,35 @@ function findBestPosition(votes: Vote[], bounds: Interval, binWidth: number): nu
   return bounds.left + getCenterX({ left: start, right: end }) * binWidth
 }
 
-/**
- * Finds the column separators, from left to right: first the vertical rulings, then, greedily, the
- * positions where the gaps of most rows line up. Each gap supports one separator only.
- */
+/** Greedily adds the positions with most votes. Each gap supports one separator only. */
+function addVotedSeparators(
+  separators: Separator[],
+  allVotes: Vote[],
+  minVotes: number,
+  textHeight: number,
+): Separator[] {
+  const votes = allVotes.filter(
+    (vote) => vote.weight < 0 || !separators.some(({ x }) => containsPosition(vote, x)),
+  )
+  const x = findBestPosition(votes, BIN_WIDTH * textHeight)
+  if (sumBy(votes, (vote) => (containsPosition(vote, x) ? vote.weight : 0)) < minVotes)
+    return separators
+  return addVotedSeparators([...separators, { x, rulings: [] }], votes, minVotes, textHeight)
+}
+
+/** Finds the column separators: first vertical rulings, then wide gaps, then narrow ones. */
 export function findSeparators(rows: Fragment[][], layout: Layout): Separator[] {
   const { textHeight } = layout
-  const bounds = getUnionBox(rows.flat().map((fragment) => fragment.box))
-  const separators = findRuledSeparators(rows, layout)
-  const minVotes = separators.length > 1 ? MIN_UNRULED_VOTE_SHARE * rows.length : MIN_VOTES
-  const allVotes = rows.flatMap((row) => getRowVotes(row, textHeight))
-  for (;;) {
-    const votes = allVotes.filter(
-      (vote) => vote.weight < 0 || !separators.some(({ x }) => containsPosition(vote, x)),
-    )
-    const x = findBestPosition(votes, bounds, BIN_WIDTH * textHeight)
-    if (sumBy(votes, (vote) => (containsPosition(vote, x) ? vote.weight : 0)) < minVotes) break
-    separators.push({ x, rulings: [] })
-  }
-  return separators.sort((first, second) => first.x - second.x)
+  const ruled = findRuledSeparators(rows, layout)
+  const minVotes = ruled.length > 1 ? MIN_UNRULED_VOTE_SHARE * rows.length : MIN_VOTES
+  const votes = rows.flatMap((row) => getRowVotes(row, textHeight))
+  const wideGapVotes = votes.map((vote) =>
+    vote.weight < MIN_WIDE_GAP_VOTE
+      ? { ...vote, weight: Math.min(vote.weight, WORD_GAP_VOTE) }
+      : vote,
+  )
+  const wide = addVotedSeparators(ruled, wideGapVotes, minVotes, textHeight)
+  return addVotedSeparators(wide, votes, minVotes, textHeight).sort(
+    (first, second) => first.x - second.x,
+  )
 }
