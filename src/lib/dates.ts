@@ -11,7 +11,7 @@ const PATTERNS = {
   time: { en: "H:mm", es: "H:mm" },
   weekday: { en: "EEE", es: "EEE" },
   shortDay: { en: "d MMM", es: "d MMM" },
-  day: { en: "EEE d MMMM", es: "EEE d 'de' MMMM" },
+  day: { en: "EEE d MMMM", es: "EEE d MMM" },
   month: { en: "MMMM yyyy", es: "MMMM 'de' yyyy" },
   date: { en: "d MMM yyyy", es: "d MMM yyyy" },
   dateTime: { en: "dd/MM/yyyy HH:mm", es: "dd/MM/yyyy HH:mm" },

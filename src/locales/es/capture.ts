@@ -6,7 +6,7 @@ export const capture: typeof english = {
   imageCount: "{{number}} de {{limit}} imágenes",
   image: "Imagen {{number}}",
   intro: {
-    orders: "Agrega una hoja del cuaderno o un pantallazo del chat",
+    orders: "Agrega una foto del cuaderno o un pantallazo",
     free: "Agrega la foto de cualquier tabla",
   },
   tips: {

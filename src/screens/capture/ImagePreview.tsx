@@ -10,7 +10,7 @@ interface ImagePreviewProps {
 
 export function ImagePreview({ uri, children }: ImagePreviewProps) {
   return (
-    <View className="min-h-52 grow justify-end overflow-hidden rounded-card bg-divider p-2">
+    <View className="min-h-40 grow justify-end overflow-hidden rounded-card bg-divider p-2">
       <Image source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />
       {children}
     </View>

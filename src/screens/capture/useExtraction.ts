@@ -13,6 +13,7 @@ import {
   type ExtractionProgress,
 } from "@/store/batchExtraction"
 import { keepFailedImages } from "@/store/captureStore"
+import { refreshTableIndex } from "@/store/tableIndexStore"
 import { openUpgradeSheet } from "@/store/upgradeSheetStore"
 import { storeScanResult } from "./storeScanResult"
 
@@ -48,6 +49,8 @@ export function useExtraction({ navigation, route }: ScreenProps<"Capture">) {
     const request = new AbortController()
     activeRequest.current = request
     hideToast()
+    // Indexing during the wait keeps it from delaying the result's suggestions.
+    void refreshTableIndex()
     setProgress({ stage: "uploading", fraction: 0 })
     try {
       await openResult(await extractBatch(mode, request.signal, setProgress))
