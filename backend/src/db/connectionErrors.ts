@@ -6,7 +6,7 @@ const CONNECTION_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0.|53300)$/
 /** node-postgres gives its own connection errors no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client .* not queryable)/
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/
 
 export function isConnectionError(error: unknown): boolean {
   const { code = "", message } = getRootCause(error)

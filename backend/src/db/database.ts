@@ -4,7 +4,8 @@ import type { Logger } from "pino"
 
 const POOL_SIZE = 10
 const CONNECTION_TIMEOUT_MS = 10_000
-const QUERY_TIMEOUT_MS = 60_000
+const STATEMENT_TIMEOUT_MS = 60_000
+const KEEP_ALIVE_DELAY_MS = 10_000
 const DRIZZLE_OPTIONS = { casing: "snake_case" } as const
 
 export type Database = NodePgDatabase & { $client: pg.Pool }
@@ -17,8 +18,11 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Frees the user lock of a process that vanished without closing its connection.
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   })
   // Without both listeners, a dropped connection is an uncaught exception.
   const logLostConnection = (err: Error) => logger.warn({ err }, "PostgreSQL connection lost")

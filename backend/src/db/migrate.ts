@@ -12,7 +12,7 @@ const MIGRATION_CONFIG = {
 }
 const UNDEFINED_TABLE = "42P01"
 
-/** Runs `callback` on a connection of its own, outside the pool and its query timeout. */
+/** Runs `callback` on a connection of its own, outside the pool and its statement timeout. */
 export async function withConnection<Result>(
   databaseUrl: string,
   callback: (client: pg.Client) => Promise<Result>,

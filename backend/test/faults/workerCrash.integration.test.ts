@@ -61,3 +61,11 @@ it("leaves a job with the worker whose heartbeat is current", async () => {
   )
   expect(rows).toHaveLength(1)
 })
+
+it("refreshes the heartbeat during a long extraction", async () => {
+  await startScanOnBlockedWorker()
+  await database.update(scanImages).set({ heartbeatAt: null })
+  await expect
+    .poll(() => database.select().from(scanImages))
+    .toMatchObject([{ heartbeatAt: expect.any(Date) }])
+})

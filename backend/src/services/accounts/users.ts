@@ -19,11 +19,9 @@ export async function findOrCreateUser(
   email: string,
   language: Language,
 ): Promise<UserRecord> {
-  const [user] = await executor
-    .insert(users)
-    .values({ email, language })
-    .onConflictDoUpdate({ target: users.email, set: { email } })
-    .returning()
+  const existingUser = await findUserByEmail(executor, email)
+  if (existingUser) return existingUser
+  const [user] = await executor.insert(users).values({ email, language }).returning()
   return user
 }
 
