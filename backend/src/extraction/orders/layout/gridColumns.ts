@@ -11,6 +11,7 @@ export interface GridColumn {
   score: number
 }
 
+export const MIN_COLUMN_SCORE = 0.6
 const HEADER_WEIGHT = 0.8
 /** A field without a column of its own is looked for where it has this share of the words. */
 const MIN_SECONDARY_SHARE = 0.15
