@@ -1,4 +1,4 @@
-export const MAX_EMAIL_LENGTH = 254
+const MAX_EMAIL_LENGTH = 254
 export const CODE_LENGTH = 6
 export const CODE_LIFETIME_MINUTES = 10
 export const MIN_PASSWORD_LENGTH = 8
@@ -8,7 +8,7 @@ export const MAX_PASSWORD_BYTES = 72
 const EMAIL_PATTERN = /^[\w'+-]+(\.[\w'+-]+)*@([\p{L}\d][\p{L}\d-]*\.)+[a-z]{2,}$/u
 const CODE_PATTERN = new RegExp(`^\\d{${CODE_LENGTH}}$`)
 
-export type PasswordError = "too_short" | "too_long"
+type PasswordError = "too_short" | "too_long"
 
 export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase().normalize("NFC")

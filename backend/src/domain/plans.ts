@@ -5,7 +5,7 @@ export type Plan = (typeof PLANS)[number]
 export type PaidPlan = Exclude<Plan, "demo">
 
 /** `null` is unlimited. */
-export type Limit = number | null
+type Limit = number | null
 
 export interface PlanLimits {
   /** Counted over the account's lifetime on demo, and per subscription month on a paid plan. */

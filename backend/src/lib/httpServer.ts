@@ -7,7 +7,7 @@ import { OperatorError } from "./operatorError.ts"
 const KEEP_ALIVE_TIMEOUT_MS = 65_000
 const IDLE_CHECK_INTERVAL_MS = 50
 
-export interface HttpServer {
+interface HttpServer {
   port: number
   /** Stops accepting connections and gives the requests in flight `graceMs` to finish. */
   close(graceMs: number): Promise<void>

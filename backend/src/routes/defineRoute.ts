@@ -10,12 +10,7 @@ import { validateInput } from "../middleware/validateInput.ts"
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024
 
 /** Drives both the validation of a route's requests and its entry in openapi.json. */
-export interface RouteContract<
-  Params = unknown,
-  Query = unknown,
-  Body = unknown,
-  Result = unknown,
-> {
+interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
   method: "get" | "post" | "put" | "patch" | "delete"
   /** In Express syntax: `/scans/:id`. */
   path: string

@@ -4,7 +4,7 @@ import { LANGUAGES } from "../domain/languages.ts"
 import { PLANS } from "../domain/plans.ts"
 
 /** Removes NUL and replaces lone surrogates, neither of which PostgreSQL can store. */
-export function toStorableText(text: string): string {
+function toStorableText(text: string): string {
   return text.replaceAll("\0", "").toWellFormed()
 }
 

@@ -5,7 +5,7 @@ import type { Plan } from "../../domain/plans.ts"
 import { ApiError } from "../../lib/apiError.ts"
 import { getEffectivePlan } from "./effectivePlan.ts"
 
-export interface LockedUser {
+interface LockedUser {
   user: UserRecord
   /** The effective plan. */
   plan: Plan

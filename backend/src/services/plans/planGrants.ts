@@ -7,7 +7,7 @@ import { pauseExcessForms } from "../forms/activeForms.ts"
 import { getEffectivePlan } from "./effectivePlan.ts"
 import { lockUser } from "./lockedUser.ts"
 
-export interface PlanGrant {
+interface PlanGrant {
   plan: Plan
   startedAt: Date | null
   /** Null never expires. */
