@@ -21,7 +21,7 @@ test.describe("with orders and a form export", () => {
       createOrderTable({
         title: "Pedidos de marzo",
         updatedAt: "2024-03-12T15:00:00Z",
-        orders: [JOSE, { ...ANA, products: "vela de soya", quantity: "2" }],
+        orders: [ANA, { ...JOSE, products: "vela de soya", quantity: "2" }],
       }),
       createOrderTable({
         title: "Datos de envío",
@@ -94,7 +94,7 @@ test.describe("with orders and a form export", () => {
     app,
     editor,
   }) => {
-    await app.pressButton(/^Ana Sandoval/)
+    await app.pressButton(/^José Muñoz/)
     await app.pressButton(/2 × vela de soya/)
     await editor.editCell(2, 2, "+56961187139")
     await app.pressButton("Save")

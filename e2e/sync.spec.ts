@@ -28,11 +28,11 @@ test("acceptance 9: an offline save is kept, then syncs to a second device", asy
   await expect(app.getText("Rosa Quintana")).toBeVisible()
   await expect(app.getText("Saved on this phone · waiting to sync")).toBeVisible()
   await app.pressButton("Back")
-  await expect(app.getText("Waiting to sync")).toBeVisible()
+  await expect(getTableRow(app, table.title)).toContainText("Waiting to sync")
 
   await app.setOffline(false)
 
-  await expect(app.getText("Waiting to sync")).toBeHidden()
+  await expect(getTableRow(app, table.title)).not.toContainText("Waiting to sync")
   await secondApp.launchSignedIn(account)
   await openSavedTable(secondApp, table.title)
   await expect(secondApp.getText("Rosa Quintana")).toBeVisible()

@@ -1,5 +1,5 @@
 import type { Table } from "@domain/tables"
-import { createOrderColumns, createOrderHistory } from "@/test/tableFactory"
+import { createOrderColumns, createOrderHistory, createOrderTable } from "@/test/tableFactory"
 import { SAMPLES, scanImages } from "../support/capture"
 import { API_URL } from "../support/environment"
 import { expect } from "../support/fixtures"
@@ -129,6 +129,7 @@ test("sync states", async ({
   await expect(app.getText(t("sync.conflict.notice"))).toBeHidden()
   await app.pressButton(t("common.back"))
 
+  await seedTable(request, account, createOrderTable())
   await app.openTab("Scan")
   await scanImages(app, "orders", [SAMPLES.chat])
   await app.pressButton(t("common.save"))

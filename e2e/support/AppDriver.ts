@@ -23,7 +23,7 @@ export class AppDriver {
   ) {
     page.on("pageerror", (error) => this.uncaughtErrors.push(error.stack ?? error.message))
     page.on("console", (message) => {
-      if (/^\[\w+\]/.test(message.text())) this.systemCalls.push(message.text().trim())
+      if (/^\[[a-z]\w+\]/.test(message.text())) this.systemCalls.push(message.text().trim())
     })
   }
 
@@ -60,6 +60,8 @@ export class AppDriver {
     await this.page.route(`${APP_URL}/**`, async (route) =>
       route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
     )
+    // Chromium does not count a page served this way as local, and would block its API requests.
+    await this.page.context().grantPermissions(["local-network-access"])
     await this.setOffline(true)
     await this.restart()
   }

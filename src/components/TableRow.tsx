@@ -1,9 +1,9 @@
 import type { TableSource } from "@domain/tables"
 import { useNavigation } from "@react-navigation/native"
-import { t } from "i18next"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { formatRelativeDay } from "@/lib/dates"
+import { getTableTitle } from "@/lib/tableTitle"
 import type { TableSummary } from "@/store/tableStore"
 import type { ColorName, Tone } from "@/theme/tokens"
 import { Badge } from "./Badge"
@@ -16,10 +16,6 @@ const SOURCE_TILES: Record<TableSource, { icon: IconName; tone: Tone }> = {
   orders: { icon: "shopping-bag", tone: "primary" },
   free: { icon: "grid", tone: "info" },
   form: { icon: "clipboard", tone: "success" },
-}
-
-export function getTableTitle({ title }: { title: string }): string {
-  return title.trim() || t("editor.untitled")
 }
 
 export function SourceTile({ source }: { source: TableSource }) {

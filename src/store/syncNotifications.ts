@@ -1,4 +1,5 @@
 import { t } from "i18next"
+import { getTableTitle } from "@/lib/tableTitle"
 import type { SyncListeners } from "@/services/sync/syncEngine"
 import { showToast } from "@/services/toast"
 import { refreshUsage } from "@/services/usage"
@@ -14,10 +15,16 @@ export const syncNotifications: SyncListeners = {
         action: { label: t("sync.upgrade"), onPress: () => openUpgradeSheet("savedTables") },
       })
     } else {
-      showToast({ type: "info", message: t("sync.refusedToast", { title }) })
+      showToast({
+        type: "info",
+        message: t("sync.refusedToast", { title: getTableTitle({ title }) }),
+      })
     }
   },
   onDeletionOverridden(title) {
-    showToast({ type: "info", message: t("sync.deletionOverridden", { title }) })
+    showToast({
+      type: "info",
+      message: t("sync.deletionOverridden", { title: getTableTitle({ title }) }),
+    })
   },
 }

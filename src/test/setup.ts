@@ -9,5 +9,12 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 )
+// FlashList's own `jestSetup` mocks this module too, but crashes in this version.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 300 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 300 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 48 }),
+}))
 
 initializeTranslations("en")

@@ -75,6 +75,11 @@ describe("listCustomers", () => {
     expect(indexTables(table)).toMatchObject([ANA])
   })
 
+  it("joins a name with its surname column", () => {
+    const table = createFreeTable({ Apellido: "Sandoval", Nombre: "Ana", Celular: ANA.phone })
+    expect(indexTables(table)).toMatchObject([{ name: ANA.name }])
+  })
+
   it("finds no customers in a stock list", () => {
     expect(indexTables(createFreeTable({ Nombre: "Vela de soya", Stock: "12" }))).toEqual([])
   })

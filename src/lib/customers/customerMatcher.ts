@@ -15,11 +15,21 @@ export function differByOneDigit(left: Order, right: Order): boolean {
   return getEditDistance(getNationalDigits(left), getNationalDigits(right)) === 1
 }
 
-/** One misread character leaves at least one of a field's keys intact. */
-function listBlockingKeys(order: Order): string[] {
+/** Two orders that reach `MATCH_SCORE` share half of the phone, or the house number. */
+function listContactKeys(order: Order): string[] {
   const digits = getNationalDigits(order)
-  const nameWords = order.nameKey.split(" ", 2)
-  return [digits.slice(0, 4), digits.slice(-4), ...nameWords].filter(Boolean)
+  const houseNumber = /\d+/.exec(order.addressKey)?.[0] ?? order.addressKey
+  return [digits.slice(0, 4), digits.slice(-4), houseNumber].filter(Boolean)
+}
+
+/** One misread letter leaves the given name or the surname intact. */
+function listAllKeys(order: Order): string[] {
+  return listContactKeys(order).concat(order.nameKey.split(" ", 2))
+}
+
+/** Many customers share a name word, so those keys serve only a match by name alone. */
+function listLookupKeys(scanned: Order): string[] {
+  return scanned.phoneKey ? listContactKeys(scanned) : listAllKeys(scanned)
 }
 
 function haveSimilarKey(left: Order, right: Order, key: "nameKey" | "addressKey"): boolean {
@@ -58,17 +68,17 @@ export function matchCustomers(
   customers: Customer[],
 ): (Customer | undefined)[] {
   const candidatesByKey = new Map(
-    scannedOrders.flatMap(listBlockingKeys).map((key): [string, Candidate[]] => [key, []]),
+    scannedOrders.flatMap(listLookupKeys).map((key): [string, Candidate[]] => [key, []]),
   )
   for (const customer of customers) {
     for (const order of customer.orders) {
-      for (const key of listBlockingKeys(order)) candidatesByKey.get(key)?.push({ customer, order })
+      for (const key of listAllKeys(order)) candidatesByKey.get(key)?.push({ customer, order })
     }
   }
   return scannedOrders.map((order) =>
     selectCustomer(
       order,
-      listBlockingKeys(order).flatMap((key) => candidatesByKey.get(key) ?? []),
+      listLookupKeys(order).flatMap((key) => candidatesByKey.get(key) ?? []),
     ),
   )
 }

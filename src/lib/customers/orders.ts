@@ -1,7 +1,11 @@
-import { COLUMN_ROLES, type ColumnRole, type Table } from "@domain/tables"
+import { COLUMN_ROLES, type Column, type ColumnRole, type Table } from "@domain/tables"
+import { foldText } from "@domain/text"
 import { findColumnByRole, getCellText } from "../columnRoles"
 import { getInternationalDigits } from "../phoneDigits"
 import { getComparisonKey } from "../similarity"
+
+const CONTACT_ROLES = ["phone", "address", "district", "email"] as const
+const SURNAME_HEADER = /\b(apellidos?|surname|last name)\b/
 
 /** A table row that identifies a customer. */
 export interface Order {
@@ -15,6 +19,12 @@ export interface Order {
   addressKey: string
 }
 
+/** A name can span columns such as "Nombre" and "Apellido". */
+function listNameColumns(columns: Column[]): (Column | undefined)[] {
+  const surnameColumns = columns.filter(({ name }) => SURNAME_HEADER.test(foldText(name)))
+  return [...new Set([findColumnByRole(columns, "name"), ...surnameColumns])]
+}
+
 /** A stock list with a "Name" column has no orders: a table needs a way to reach the customer. */
 export function listOrders({
   id,
@@ -25,10 +35,10 @@ export function listOrders({
   columns,
   rows,
 }: Table): Order[] {
-  const contactRoles = ["phone", "address", "district", "email"] as const
-  if (!contactRoles.some((role) => findColumnByRole(columns, role))) return []
+  if (!CONTACT_ROLES.some((role) => findColumnByRole(columns, role))) return []
   const table = { id, title, source, formId, updatedAt }
   const fields = COLUMN_ROLES.map((role) => ({ role, column: findColumnByRole(columns, role) }))
+  const nameColumns = listNameColumns(columns)
   return rows
     .map((row) => {
       const values = {} as Order["values"]
@@ -37,6 +47,10 @@ export function listOrders({
         values[role] = getCellText(row, column).trim()
         if (column && row.lowConfidence.includes(column.id)) flaggedRoles.push(role)
       }
+      values.name = nameColumns
+        .map((column) => getCellText(row, column).trim())
+        .join(" ")
+        .trim()
       return {
         table,
         rowId: row.id,

@@ -6,7 +6,7 @@ export const customers = {
   orderCount_other: "{{count}} orders",
   openWhatsApp: "WhatsApp {{name}}",
   emptyTitle: "No customers yet",
-  emptyMessage: "Save a table with names and phones or addresses, and your customers gather here.",
+  emptyMessage: "They appear here when you save a table with names and phones or addresses.",
   noResultsTitle: "No customers match",
   noResultsMessage: "Try part of a name, a phone or an address.",
   missingTitle: "This customer is no longer in your tables",

@@ -8,8 +8,7 @@ export const customers: typeof english = {
   orderCount_other: "{{count}} pedidos",
   openWhatsApp: "WhatsApp a {{name}}",
   emptyTitle: "Aún no tienes clientes",
-  emptyMessage:
-    "Guarda una tabla con nombres y teléfonos o direcciones, y tus clientes aparecerán aquí.",
+  emptyMessage: "Aparecerán aquí cuando guardes una tabla con nombres y teléfonos o direcciones.",
   noResultsTitle: "Ningún cliente coincide",
   noResultsMessage: "Prueba con parte de un nombre, un teléfono o una dirección.",
   missingTitle: "Este cliente ya no está en tus tablas",

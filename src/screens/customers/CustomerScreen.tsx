@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native"
-import { FlashList } from "@shopify/flash-list"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { CardSlice } from "@/components/Card"
 import { EmptyState } from "@/components/EmptyState"
 import { ListRow } from "@/components/ListRow"
+import { RecyclingList } from "@/components/RecyclingList"
 import { StackScreen } from "@/components/Screen"
 import { ScreenScrollView } from "@/components/ScreenScrollView"
-import { getTableTitle, SourceTile } from "@/components/TableRow"
+import { SourceTile } from "@/components/TableRow"
 import { Text } from "@/components/Text"
 import type { Order } from "@/lib/customers/orders"
 import { formatRelativeDay } from "@/lib/dates"
 import { formatOrderItems } from "@/lib/orderItems"
+import { getTableTitle } from "@/lib/tableTitle"
 import type { ScreenProps } from "@/navigation/routes"
 import { GUTTER } from "@/theme/tokens"
 import { ContactCard } from "./ContactCard"
@@ -53,7 +54,7 @@ export function CustomerScreen({ route, navigation }: ScreenProps<"Customer">) {
   const { orders } = customer
   return (
     <StackScreen title={t("customers.title")}>
-      <FlashList
+      <RecyclingList
         data={orders}
         keyExtractor={({ table, rowId }) => `${table.id}/${rowId}`}
         renderItem={({ item, index }) => (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react"
+import { useMemo, useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/Button"
 import { CardSlice } from "@/components/Card"
@@ -20,7 +20,7 @@ export function CustomersSegment({ segmentControl }: { segmentControl: ReactNode
   const { t } = useTranslation()
   const customers = useCustomers() ?? NO_CUSTOMERS
   const [filter, setFilter] = useState<Filter<string>>(EMPTY_FILTER)
-  const { query, category: district } = useDeferredValue(filter)
+  const { query, category: district } = filter
   const matches = useMemo(
     () => searchCustomers(customers, query, district),
     [customers, query, district],

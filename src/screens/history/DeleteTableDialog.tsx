@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { ConfirmDialog } from "@/components/ConfirmDialog"
-import { getTableTitle } from "@/components/TableRow"
+import { getTableTitle } from "@/lib/tableTitle"
 import { showErrorToast, showToast } from "@/services/toast"
 import { discardDraft } from "@/store/draftStore"
 import { deleteTable, type TableSummary } from "@/store/tableStore"

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import type { FlashListProps } from "@shopify/flash-list"
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { RefreshControl, View } from "react-native"
 import { Notice } from "@/components/Notice"
+import { RecyclingList } from "@/components/RecyclingList"
 import { Text } from "@/components/Text"
 import { checkConnection, useIsOnline } from "@/services/connectivity"
 import { syncTables, useSyncError } from "@/store/tableStore"
@@ -48,7 +49,7 @@ export function HistoryList<Item extends { key: string }>({
   const header = (
     <View className="gap-3 pb-2 pt-2">
       <View className="gap-1 px-4">
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between">
+        <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
           <Text variant="title">{t("history.title")}</Text>
           {action}
         </View>
@@ -69,7 +70,7 @@ export function HistoryList<Item extends { key: string }>({
   )
 
   return (
-    <FlashList
+    <RecyclingList
       {...listProps}
       data={items}
       keyExtractor={({ key }) => key}

@@ -4,7 +4,8 @@ import { View } from "react-native"
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable"
 import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
-import { getTableTitle, TableRow } from "@/components/TableRow"
+import { TableRow } from "@/components/TableRow"
+import { getTableTitle } from "@/lib/tableTitle"
 import type { TableSummary } from "@/store/tableStore"
 
 interface SwipeableTableRowProps {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { ActionSheet } from "@/components/ActionSheet"
-import { getTableTitle } from "@/components/TableRow"
+import { getTableTitle } from "@/lib/tableTitle"
 import { exportTable } from "@/services/exportTable"
 import { showToast } from "@/services/toast"
 import { loadSavedTable, type TableSummary } from "@/store/tableStore"

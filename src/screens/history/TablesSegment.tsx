@@ -1,6 +1,6 @@
 import { TABLE_SOURCES, type TableSource } from "@domain/tables"
 import type { ListRenderItemInfo } from "@shopify/flash-list"
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react"
+import { useMemo, useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { CardSlice } from "@/components/Card"
 import { Text } from "@/components/Text"
@@ -20,12 +20,11 @@ export function TablesSegment({ segmentControl }: { segmentControl: ReactNode })
   const [filter, setFilter] = useState<Filter<TableSource>>(EMPTY_FILTER)
   const [menuTarget, setMenuTarget] = useState<TableSummary>()
   const [deletionTarget, setDeletionTarget] = useState<TableSummary>()
-  const appliedFilter = useDeferredValue(filter)
-  const isSearching = appliedFilter.query !== ""
+  const isSearching = filter.query !== ""
   const { tables } = useTableIndex(isSearching)
   const matches = useMemo(
-    () => filterSummaries(summaries, appliedFilter, tables),
-    [summaries, appliedFilter, tables],
+    () => filterSummaries(summaries, filter, tables),
+    [summaries, filter, tables],
   )
   const items = createHistoryItems(matches)
   const chips = [
