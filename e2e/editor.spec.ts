@@ -1,5 +1,6 @@
 import { MAX_CELL_LENGTH } from "@domain/limits"
 import { createTableFromLines } from "@/test/editorTables"
+import { createOrderTable } from "@/test/tableFactory"
 import { extractImages, SAMPLES } from "./support/capture"
 import { test } from "./support/editor"
 import { expect } from "./support/fixtures"
@@ -195,6 +196,20 @@ test("Scan more appends the new rows as one undoable edit", async ({ app, editor
 
   await app.pressButton("Undo")
   await editor.expectNames(NAMES)
+})
+
+test("a long table scrolls to the rows that Scan more added, under its header", async ({
+  app,
+  editor,
+  openTable,
+}) => {
+  await openTable(createOrderTable({ rowCount: 300 }), { extractor: "fixed" })
+
+  await editor.runTableAction("Scan more")
+  await extractImages(app, [SAMPLES.notebookOrders])
+
+  await expect(editor.getCell(301, 1)).toBeInViewport()
+  await expect(app.getButton("Name column actions")).toBeInViewport()
 })
 
 test("a synced change refreshes an open table, unless it has unsaved changes", async ({

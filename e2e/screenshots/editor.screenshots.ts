@@ -4,7 +4,9 @@ import { setFlag } from "@/lib/flags"
 import { createTableFromLines } from "@/test/editorTables"
 import { SAMPLES, scanImages } from "../support/capture"
 import { test } from "../support/editor"
+import { API_URL } from "../support/environment"
 import { expect } from "../support/fixtures"
+import { fetchServerTable } from "../support/tables"
 
 const ORDER_LINES = [
   "Patricia Ríos|+56939863477|Pasaje El Roble 3778|La Florida|mochila escolar|6|Pagado",
@@ -67,10 +69,21 @@ test("editor views", async ({ app, t, language, editor, openTable, takeScreensho
 
   await app.pressButton(t("common.back"))
   await takeScreenshot("editor-leave")
+
+  await app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error("Simulated full storage")
+    }
+  })
+  await app.pressButton(t("common.save"))
+  await expect(app.getText(t("editor.saveFailed"))).toBeVisible()
+  await takeScreenshot("editor-save-failed")
 })
 
-test("editor sheets", async ({ app, t, language, editor, openTable, takeScreenshot }) => {
-  await openTable(createTableFromLines(ORDER_LINES.slice(0, 1), language))
+test("editor sheets", async ({ app, request, t, language, editor, openTable, takeScreenshot }) => {
+  const { account, table } = await openTable(
+    createTableFromLines(ORDER_LINES.slice(0, 1), language),
+  )
   async function captureSheet(name: string) {
     await takeScreenshot(`editor-sheet-${name}`)
     await editor.dismissSheet()
@@ -82,6 +95,11 @@ test("editor sheets", async ({ app, t, language, editor, openTable, takeScreensh
   await editor.getCell(1, 4).click()
   await editor.input.fill("san")
   await captureSheet("district")
+  await editor.getCell(1, 7).click()
+  await editor.input.fill("Dejar en conserjería y avisar por WhatsApp. ".repeat(50))
+  await takeScreenshot("editor-sheet-too-long")
+  await editor.pressSheetButton(t("editor.cell.clear"))
+  await editor.dismissSheet()
   await editor.getRowButton(1).click()
   await captureSheet("row")
   await app.pressButton(t("grid.columnActions", { name: t("common.columns.phone") }))
@@ -107,6 +125,14 @@ test("editor sheets", async ({ app, t, language, editor, openTable, takeScreensh
   await app.pressButton(t("editor.views.grid"))
   await editor.runRowAction(1, t("editor.row.delete"))
   await takeScreenshot("editor-empty")
+
+  await app.pressButton(t("common.save"))
+  await expect.poll(() => fetchServerTable(request, account, table.id)).toMatchObject({ rows: [] })
+  await app.setOffline(true)
+  await request.delete(`${API_URL}/tables/${table.id}`, { headers: account.headers })
+  await app.setOffline(false)
+  await expect(app.getText(t("editor.missingTitle"))).toBeVisible()
+  await takeScreenshot("editor-missing")
 })
 
 test("editor photo", async ({ app, t, editor, createAccount, takeScreenshot }) => {

@@ -11,17 +11,40 @@ export interface DuplicateGroup {
   rows: Row[]
 }
 
-/** A node of a disjoint-set forest. */
-interface Candidate {
-  row: Row
+interface CustomerKeys {
   phone: string
   name: string
   address: string
+}
+
+/** A node of a disjoint-set forest. */
+interface Candidate extends CustomerKeys {
+  row: Row
   parent?: Candidate
 }
 
 /** Each row is compared with this many neighbours in sorted order, which keeps detection n log n. */
 const NEIGHBOR_COUNT = 4
+
+/** After an edit, only the changed row's keys are computed again. */
+const keyCaches = new WeakMap<Column[], WeakMap<Row, CustomerKeys>>()
+
+function createCandidates(columns: Column[], rows: Row[]): Candidate[] {
+  const phoneColumn = findColumnByRole(columns, "phone")
+  const nameColumn = findColumnByRole(columns, "name")
+  const addressColumn = findColumnByRole(columns, "address")
+  const keyCache = keyCaches.get(columns) ?? new WeakMap<Row, CustomerKeys>()
+  keyCaches.set(columns, keyCache)
+  return rows.map((row) => {
+    const keys = keyCache.get(row) ?? {
+      phone: getInternationalDigits(getCellText(row, phoneColumn)) ?? "",
+      name: getComparisonKey(getCellText(row, nameColumn)),
+      address: getComparisonKey(getCellText(row, addressColumn)),
+    }
+    keyCache.set(row, keys)
+    return { row, ...keys }
+  })
+}
 
 function findRoot(candidate: Candidate): Candidate {
   let node = candidate
@@ -74,15 +97,7 @@ function createGroup(members: Candidate[]): DuplicateGroup {
  * is left out until another row joins it.
  */
 export function findDuplicateGroups(columns: Column[], rows: Row[]): DuplicateGroup[] {
-  const phoneColumn = findColumnByRole(columns, "phone")
-  const nameColumn = findColumnByRole(columns, "name")
-  const addressColumn = findColumnByRole(columns, "address")
-  const candidates = rows.map((row): Candidate => ({
-    row,
-    phone: getInternationalDigits(getCellText(row, phoneColumn)) ?? "",
-    name: getComparisonKey(getCellText(row, nameColumn)),
-    address: getComparisonKey(getCellText(row, addressColumn)),
-  }))
+  const candidates = createCandidates(columns, rows)
   linkByPhone(candidates)
   linkByNameAndAddress(candidates)
   return [...groupBy(candidates, findRoot).values()]

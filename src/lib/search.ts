@@ -33,6 +33,11 @@ function getRowSearchText(row: Row): string {
   return searchText
 }
 
+/** Builds the search texts ahead of the first query. */
+export function indexRows(rows: Row[]): void {
+  rows.forEach(getRowSearchText)
+}
+
 /** Returns the rows that match `query`, or `rows` itself when `query` is blank. */
 export function searchRows(rows: Row[], query: string): Row[] {
   if (query.trim() === "") return rows

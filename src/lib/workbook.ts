@@ -64,5 +64,5 @@ export function createWorkbook({ title, columns, rows }: TableContent): Uint8Arr
   }
   const workbook = utils.book_new(sheet, createSheetName(title))
   // Without shared strings, SheetJS writes text as formula results, which iOS previews show empty.
-  return new Uint8Array(write(workbook, { type: "array", bookType: "xlsx", bookSST: true }))
+  return new Uint8Array(write(workbook, { type: "buffer", bookType: "xlsx", bookSST: true }))
 }

@@ -1,7 +1,7 @@
 import type { Column, Row } from "@domain/tables"
-import { FlashList } from "@shopify/flash-list"
 import { Fragment, useCallback, useMemo, useState, type ReactElement } from "react"
 import { Animated } from "react-native"
+import { RecyclingList } from "../RecyclingList"
 import { GridHeader } from "./GridHeader"
 import { GridRow, type RowHandlers } from "./GridRow"
 import { PinnedView } from "./PinnedView"
@@ -89,7 +89,7 @@ export function DataGrid({
           <Fragment key={row.id}>{renderRow({ item: row, index })}</Fragment>
         ))
       ) : (
-        <FlashList
+        <RecyclingList
           {...scrollProps}
           data={rows}
           // FlashList does not render an item again when only its index, and so its number, changes.

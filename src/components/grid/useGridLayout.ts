@@ -82,10 +82,10 @@ export function useGridLayout({ columns, rows, maxRowNumber, minWidth }: GridLay
           MIN_ROW_NUMBER_WIDTH,
           Math.ceil(estimateTextWidth(` ${maxRowNumber} `) * fontScale),
         )
+  const contentWidth = contentWidths.reduce((sum, width) => sum + width, 0)
+  const scale = Math.max(fontScale, (minWidth - rowNumberWidth) / contentWidth)
 
   return useMemo((): GridLayout => {
-    const contentWidth = contentWidths.reduce((sum, width) => sum + width, 0)
-    const scale = Math.max(fontScale, (minWidth - rowNumberWidth) / contentWidth)
     const columnWidths = contentWidths.map((width) => Math.floor(width * scale))
     return {
       columns,
@@ -94,5 +94,5 @@ export function useGridLayout({ columns, rows, maxRowNumber, minWidth }: GridLay
       rowHeight: Math.round(ROW_HEIGHT * fontScale),
       totalWidth: columnWidths.reduce((sum, width) => sum + width, rowNumberWidth),
     }
-  }, [columns, contentWidths, fontScale, minWidth, rowNumberWidth])
+  }, [columns, contentWidths, fontScale, scale, rowNumberWidth])
 }

@@ -21,13 +21,6 @@ jest.mock("@/services/toast")
 jest.mock("@/components/grid/GridCell", () => ({
   GridCell: jest.fn(jest.requireActual("@/components/grid/GridCell").GridCell),
 }))
-// FlashList's own `jestSetup` mocks this module too, but crashes in this version.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 300 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 300 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 48 }),
-}))
 
 const Stack = createNativeStackNavigator<StackParams>()
 const table = createOrderTable({ rowCount: 5000 })

@@ -1,9 +1,8 @@
-import { useDeferredValue, useMemo, useState } from "react"
+import { useDeferredValue, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { IconButton } from "@/components/IconButton"
 import { StackScreen } from "@/components/Screen"
 import { isDraftDirty, type Draft } from "@/lib/draft"
-import { searchRows } from "@/lib/search"
 import { EditorFooter } from "./EditorFooter"
 import { EditorNotices } from "./EditorNotices"
 import { EditorToolbar, type ViewName } from "./EditorToolbar"
@@ -11,6 +10,7 @@ import { LeaveGuard } from "./LeaveGuard"
 import { ActiveSheet } from "./sheets/ActiveSheet"
 import { useAppendedRowFocus } from "./useAppendedRowFocus"
 import { useEditorState, type EditorCommands } from "./useEditorState"
+import { useRowSearch } from "./useRowSearch"
 import { ActiveView } from "./views/ActiveView"
 
 function HeaderActions({ draft, commands }: { draft: Draft; commands: EditorCommands }) {
@@ -41,8 +41,7 @@ export function TableEditor({ draft, targetRowId }: { draft: Draft; targetRowId?
   const { table } = draft
   const { sheet, focus, query, commands } = useEditorState(table.id, targetRowId)
   const [viewName, setViewName] = useState<ViewName>("grid")
-  const appliedQuery = useDeferredValue(query ?? "")
-  const rows = useMemo(() => searchRows(table.rows, appliedQuery), [table.rows, appliedQuery])
+  const { rows, appliedQuery } = useRowSearch(table.rows, query)
   // A row that is added while searching can be scrolled to only once the search has cleared.
   const appliedFocus = useDeferredValue(focus)
   useAppendedRowFocus(table.rows, commands)

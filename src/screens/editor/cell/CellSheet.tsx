@@ -1,7 +1,6 @@
 import type { Row } from "@domain/tables"
 import { selectionAsync } from "expo-haptics"
 import { useEffect, useEffectEvent, useState } from "react"
-import { useTranslation } from "react-i18next"
 import { AppState } from "react-native"
 import { SheetPanel } from "@/components/Sheet"
 import type { Cell } from "@/lib/cellNavigation"
@@ -43,7 +42,6 @@ function CellEditor({
   nextAddress,
   reviewPosition,
 }: CellEditorProps) {
-  const { t } = useTranslation()
   const [typedText, setTypedText] = useState<string>()
   const text = typedText ?? getCellText(row, column)
   const isEdited = text !== getCellText(row, column)

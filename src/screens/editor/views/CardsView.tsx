@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list"
+import { RecyclingList } from "@/components/RecyclingList"
 import { getRowKey, type DataGridProps } from "@/components/grid/DataGrid"
 import { useScrollToRow } from "@/components/grid/useScrollToRow"
 import { RowCard } from "./RowCard"
@@ -9,7 +9,7 @@ type CardsViewProps = ViewProps & Pick<DataGridProps, "rowNumbers" | "focus" | "
 export function CardsView({ table, rows, commands, rowNumbers, focus, footer }: CardsViewProps) {
   const scrollProps = useScrollToRow(rows, focus)
   return (
-    <FlashList
+    <RecyclingList
       {...LIST_PROPS}
       {...scrollProps}
       data={rows}

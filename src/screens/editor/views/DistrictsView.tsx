@@ -1,5 +1,4 @@
 import type { Row } from "@domain/tables"
-import { FlashList } from "@shopify/flash-list"
 import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -8,6 +7,7 @@ import { CardSlice } from "@/components/Card"
 import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
 import { ListRow } from "@/components/ListRow"
+import { RecyclingList } from "@/components/RecyclingList"
 import { Text } from "@/components/Text"
 import { findColumnByRole } from "@/lib/columnRoles"
 import { formatDeliveryList, groupByDistrict, type DistrictGroup } from "@/lib/districts"
@@ -100,7 +100,7 @@ export function DistrictsView({ table, rows, commands }: ViewProps) {
     formatDeliveryList(table.title, table.columns, sharedGroups)
   const districtCount = groups.filter((group) => group.name !== fallbackName).length
   return (
-    <FlashList
+    <RecyclingList
       {...LIST_PROPS}
       data={items}
       keyExtractor={({ group, row }) => row?.id ?? `heading/${group.rows[0].id}`}

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list"
 import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { CardSlice } from "@/components/Card"
 import { Meter } from "@/components/Meter"
+import { RecyclingList } from "@/components/RecyclingList"
 import { Text } from "@/components/Text"
 import { formatNumber } from "@/lib/numbers"
 import { sumQuantities, type ProductTotal } from "@/lib/orderItems"
@@ -56,7 +56,7 @@ export function TotalsView({ table, rows, commands }: ViewProps) {
 
   const unitCount = sumQuantities(totals)
   return (
-    <FlashList
+    <RecyclingList
       {...LIST_PROPS}
       data={totals}
       keyExtractor={(total) => total.key}
