@@ -66,7 +66,7 @@ export async function submitForm(context: PageContext): Promise<void> {
     pageToken: optionalTokenSchema.parse(input.pageToken),
     browser: identifyBrowser(request),
   })
-  if (result.outcome === "closed") return showClosedPage(context)
+  if (result.outcome === "formDeleted") return showClosedPage(context)
   if (result.outcome === "stored") {
     return response.redirect(303, `${new URL(form.url).pathname}/thanks`)
   }

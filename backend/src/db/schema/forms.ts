@@ -1,4 +1,4 @@
-import { bigint, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core"
+import { bigint, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
 import {
   FORM_STATUSES,
   type Answers,
@@ -39,13 +39,15 @@ export const submissions = pgTable(
     values: jsonb().$type<Answers>().notNull(),
     /** Identifies the sending browser within this form only. */
     browserHash: text().notNull(),
+    /** Numbers a browser's submissions. Parallel requests compete for the next number. */
+    browserSequence: integer().notNull().default(1),
     /** Random per rendered page, so that a repeated request is recognised. */
     pageToken: uuid(),
     submittedAt: timestamptz().notNull().defaultNow(),
   },
   (table) => [
     index().on(table.formId, table.sequence),
-    index().on(table.browserHash, table.submittedAt),
+    unique("submissions_browser_sequence_unique").on(table.browserHash, table.browserSequence),
   ],
 )
 

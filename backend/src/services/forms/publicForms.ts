@@ -1,4 +1,6 @@
-import { eq } from "drizzle-orm"
+import { eq, sql } from "drizzle-orm"
+import { memoize } from "es-toolkit"
+import type { Database } from "../../db/database.ts"
 import { forms } from "../../db/schema/forms.ts"
 import { users } from "../../db/schema/users.ts"
 import type { AppDependencies } from "../../dependencies.ts"
@@ -16,14 +18,10 @@ export interface PublicForm extends FormContent {
   isAccepting: boolean
 }
 
-export async function findPublicForm(
-  { database, config }: AppDependencies,
-  slug: string,
-): Promise<PublicForm | undefined> {
-  if (!SLUG_PATTERN.test(slug)) return undefined
+const getFormQuery = memoize((database: Database) => {
   const { id, title, intro, shopName, fields, status } = forms
   const { language, plan, planExpiresAt } = users
-  const [row] = await database
+  return database
     .select({
       form: { id, title, intro, shopName, fields },
       status,
@@ -34,7 +32,16 @@ export async function findPublicForm(
     })
     .from(forms)
     .innerJoin(users, eq(users.id, forms.userId))
-    .where(eq(forms.slug, slug))
+    .where(eq(forms.slug, sql.placeholder("slug")))
+    .prepare("find_public_form")
+})
+
+export async function findPublicForm(
+  { database, config }: AppDependencies,
+  slug: string,
+): Promise<PublicForm | undefined> {
+  if (!SLUG_PATTERN.test(slug)) return undefined
+  const [row] = await getFormQuery(database).execute({ slug })
   if (!row) return undefined
   return {
     ...row.form,

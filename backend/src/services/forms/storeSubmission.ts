@@ -1,11 +1,13 @@
 import { createHmac } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
-import { and, desc, eq, gt, sql } from "drizzle-orm"
-import { runTransaction, type Transaction } from "../../db/database.ts"
-import { forms, submissions } from "../../db/schema/forms.ts"
+import { desc, eq, sql } from "drizzle-orm"
+import { memoize } from "es-toolkit"
+import type { Database } from "../../db/database.ts"
+import { submissions } from "../../db/schema/forms.ts"
 import type { AppDependencies } from "../../dependencies.ts"
 import type { Answers } from "../../domain/forms.ts"
 import { ApiError } from "../../lib/apiError.ts"
+import { getRootCause } from "../../lib/logger.ts"
 import { consumeIpRateLimit } from "../rateLimits.ts"
 
 const SUBMISSION_INTERVAL_SECONDS = 30
@@ -13,6 +15,7 @@ const SUBMISSION_INTERVAL_SECONDS = 30
 const DUPLICATE_WINDOW_SECONDS = 600
 /** Per form, and loose, because a mobile carrier puts many customers behind one address. */
 const IP_RATE_LIMIT = { name: "submission_ip", points: 300, durationSeconds: 300 }
+const FOREIGN_KEY_VIOLATION = "23503"
 
 export interface Browser {
   ipAddress: string
@@ -23,59 +26,66 @@ export interface Browser {
 interface SubmissionRequest {
   formId: string
   values: Answers
-  pageToken?: string
+  pageToken: string | undefined
   browser: Browser
 }
 
 type SubmissionResult =
   | { outcome: "stored" }
-  | { outcome: "closed" }
+  | { outcome: "formDeleted" }
   | { outcome: "tooSoon" | "busy"; retryAfterSeconds: number }
 
-/** Serializes one browser's requests and holds off the form's deletion. False unless it is active. */
-async function lockActiveForm(transaction: Transaction, formId: string, browserHash: string) {
-  const rows = await transaction
-    .select({ lock: sql`pg_advisory_xact_lock(hashtextextended(${browserHash}, 0))` })
-    .from(forms)
-    .where(and(eq(forms.id, formId), eq(forms.status, "active")))
-    .for("key share")
-  return rows.length > 0
-}
-
-/** Newest first. Ages come from the database's clock, which all API processes share. */
-function listRecentSubmissions(transaction: Transaction, browserHash: string) {
-  const { values, pageToken, submittedAt } = submissions
+/** Prepared once per database, because building a query costs more than running it. */
+const getStatements = memoize((database: Database) => {
+  const { values, pageToken, browserSequence, submittedAt } = submissions
+  // The database's clock is the one that all API processes share.
   const ageSeconds = sql<number>`date_part('epoch', clock_timestamp() - ${submittedAt})`
-  const windowStart = sql`now() - make_interval(secs => ${DUPLICATE_WINDOW_SECONDS})`
-  return transaction
-    .select({ values, pageToken, ageSeconds })
-    .from(submissions)
-    .where(and(eq(submissions.browserHash, browserHash), gt(submittedAt, windowStart)))
-    .orderBy(desc(submittedAt))
-}
+  return {
+    listRecent: database
+      .select({ values, pageToken, browserSequence, ageSeconds })
+      .from(submissions)
+      .where(eq(submissions.browserHash, sql.placeholder("browserHash")))
+      .orderBy(desc(browserSequence))
+      .limit(DUPLICATE_WINDOW_SECONDS / SUBMISSION_INTERVAL_SECONDS)
+      .prepare("list_recent_submissions"),
+    insert: database
+      .insert(submissions)
+      .values({
+        formId: sql.placeholder("formId"),
+        values: sql.placeholder("values"),
+        pageToken: sql.placeholder("pageToken"),
+        browserHash: sql.placeholder("browserHash"),
+        browserSequence: sql.placeholder("browserSequence"),
+      })
+      .onConflictDoNothing()
+      .prepare("insert_submission"),
+  }
+})
 
 async function insertSubmission(
-  transaction: Transaction,
+  database: Database,
   record: typeof submissions.$inferInsert,
 ): Promise<SubmissionResult> {
-  if (!(await lockActiveForm(transaction, record.formId, record.browserHash))) {
-    return { outcome: "closed" }
-  }
-  const recentSubmissions = await listRecentSubmissions(transaction, record.browserHash)
+  const statements = getStatements(database)
+  const recentSubmissions = await statements.listRecent.execute(record)
   const isDuplicate = recentSubmissions.some(
-    ({ pageToken, values }) =>
-      pageToken === record.pageToken && isDeepStrictEqual(values, record.values),
+    ({ ageSeconds, pageToken, values }) =>
+      ageSeconds < DUPLICATE_WINDOW_SECONDS &&
+      pageToken === record.pageToken &&
+      isDeepStrictEqual(values, record.values),
   )
   if (isDuplicate) return { outcome: "stored" }
-  const ageSeconds = recentSubmissions.at(0)?.ageSeconds ?? Infinity
-  if (ageSeconds < SUBMISSION_INTERVAL_SECONDS) {
-    return {
-      outcome: "tooSoon",
-      retryAfterSeconds: Math.ceil(SUBMISSION_INTERVAL_SECONDS - ageSeconds),
-    }
-  }
-  await transaction.insert(submissions).values(record)
-  return { outcome: "stored" }
+
+  const { ageSeconds = Infinity, browserSequence = 0 } = recentSubmissions.at(0) ?? {}
+  const retryAfterSeconds = Math.ceil(SUBMISSION_INTERVAL_SECONDS - ageSeconds)
+  if (retryAfterSeconds > 0) return { outcome: "tooSoon", retryAfterSeconds }
+
+  const { rowCount } = await statements.insert.execute({
+    ...record,
+    browserSequence: browserSequence + 1,
+  })
+  // After losing to a parallel request, a second pass finds that request's submission.
+  return rowCount === 1 ? { outcome: "stored" } : insertSubmission(database, record)
 }
 
 /** Stores cleaned answers. Repeating a stored request reports "stored" and adds nothing. */
@@ -83,16 +93,17 @@ export async function storeSubmission(
   dependencies: AppDependencies,
   { browser, ...record }: SubmissionRequest,
 ): Promise<SubmissionResult> {
-  try {
-    await consumeIpRateLimit(dependencies, IP_RATE_LIMIT, `${record.formId} ${browser.ipAddress}`)
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error
-    return { outcome: "busy", retryAfterSeconds: error.details?.retryAfterSeconds ?? 0 }
-  }
   const browserHash = createHmac("sha256", dependencies.config.JWT_SECRET)
     .update(`${record.formId} ${browser.identity}`)
     .digest("base64url")
-  return runTransaction(dependencies.database, (transaction) =>
-    insertSubmission(transaction, { ...record, browserHash }),
-  )
+  try {
+    await consumeIpRateLimit(dependencies, IP_RATE_LIMIT, `${record.formId} ${browser.ipAddress}`)
+    return await insertSubmission(dependencies.database, { ...record, browserHash })
+  } catch (error) {
+    const retryAfterSeconds =
+      error instanceof ApiError ? error.details?.retryAfterSeconds : undefined
+    if (retryAfterSeconds !== undefined) return { outcome: "busy", retryAfterSeconds }
+    if (getRootCause(error).code === FOREIGN_KEY_VIOLATION) return { outcome: "formDeleted" }
+    throw error
+  }
 }
