@@ -102,8 +102,8 @@ export async function openFormDetail(
   await app.page.getByTestId("form-link").waitFor()
 }
 
-export function getFormLink(app: AppDriver): Promise<string> {
-  return app.page.getByTestId("form-link").innerText()
+export async function getFormLink(app: AppDriver): Promise<string> {
+  return `http://${await app.page.getByTestId("form-link").innerText()}`
 }
 
 /** Adds a field in the builder and leaves its settings open. */
@@ -120,13 +120,23 @@ export async function addField(
   await app.getField(app.t("forms.builder.label")).fill(label)
 }
 
-/** Drags a field by its handle, and returns the function that drops it. */
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!
+  return { x: x + width / 2, y: y + height / 2 }
+}
+
+/** Drags a field by its handle with a finger, and returns the function that drops it. */
 export async function dragField({ page }: AppDriver, fromIndex: number, toIndex: number) {
-  const handles = page.getByTestId("drag-handle")
-  await handles.nth(toIndex).scrollIntoViewIfNeeded()
-  await handles.nth(fromIndex).hover()
-  const target = (await handles.nth(toIndex).boundingBox())!
-  await page.mouse.down()
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 })
-  return () => page.mouse.up()
+  const stepCount = 20
+  const handles = [toIndex, fromIndex].map((index) => page.getByTestId("drag-handle").nth(index))
+  for (const handle of handles) await handle.scrollIntoViewIfNeeded()
+  const [end, start] = await Promise.all(handles.map(getCenter))
+  const session = await page.context().newCDPSession(page)
+  for (let step = 0; step <= stepCount; step++) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: [{ x: start.x, y: start.y + ((end.y - start.y) * step) / stepCount }],
+    })
+  }
+  return () => session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
 }

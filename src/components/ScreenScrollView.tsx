@@ -1,7 +1,5 @@
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewProps,
-} from "react-native-keyboard-controller"
+import type { ComponentProps } from "react"
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { GUTTER } from "@/theme/tokens"
 
 /** Keeps the focused field and its error text above a `ScreenFooter` that rides on the keyboard. */
@@ -10,7 +8,7 @@ const FOCUSED_FIELD_OFFSET = 130
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: KeyboardAwareScrollViewProps) {
+}: ComponentProps<typeof KeyboardAwareScrollView>) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}

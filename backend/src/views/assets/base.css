@@ -190,3 +190,6 @@ footer {
   fill: var(--info);
   vertical-align: -0.125rem;
 }
+header .wordmark svg {
+  height: 2rem;
+}

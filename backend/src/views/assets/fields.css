@@ -41,11 +41,12 @@ select {
 .field > :focus,
 select:focus,
 .radios label:focus-within {
-  outline: 2px solid var(--primary);
+  outline: 2px solid var(--focus, var(--primary));
   outline-offset: -1px;
 }
 [aria-invalid] {
   --outline: var(--error);
+  --focus: var(--error);
 }
 .field-error {
   margin-top: 0.375rem;

@@ -1,8 +1,9 @@
 import { normalizeFormContent, type FormContent, type FormStatus } from "@domain/forms"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { FormProvider, type FieldErrors } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { Button } from "@/components/Button"
 import { ConfirmDialog } from "@/components/ConfirmDialog"
 import { IconButton } from "@/components/IconButton"
@@ -12,7 +13,6 @@ import { ScreenFooter } from "@/components/ScreenFooter"
 import { ScreenScrollView } from "@/components/ScreenScrollView"
 import type { ScreenProps } from "@/navigation/routes"
 import { checkConnection } from "@/services/connectivity"
-import { showToast } from "@/services/toast"
 import { removeFormDraft, useHasFormDraft } from "@/store/formDraftStore"
 import { FieldList } from "./FieldList"
 import { HeadingFields } from "./HeadingFields"
@@ -28,13 +28,15 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<"FormBuilde
   const form = useBuilderForm(initialDraft)
   const publishing = usePublishing(initialDraft)
   const hasDraft = useHasFormDraft(formId)
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
   const [expandedFieldId, setExpandedFieldId] = useState<string>()
   const [previewContent, setPreviewContent] = useState<FormContent>()
   const [isDiscarding, setIsDiscarding] = useState(false)
 
+  /** An invalid input scrolls into view by taking the focus, once it is mounted. */
   function revealErrors(errors: FieldErrors<FormContent>) {
-    showToast({ type: "error", message: t("forms.builder.hasErrors") })
     if (errors.title || errors.intro || errors.shopName) return
+    if (errors.fields?.root) scrollViewRef.current?.scrollToEnd()
     setExpandedFieldId(form.getValues("fields").find((_, index) => errors.fields?.[index])?.id)
   }
 
@@ -75,10 +77,11 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<"FormBuilde
       }
     >
       <FormProvider {...form}>
-        <ScreenScrollView>
-          {isPublished ? (
+        <ScreenScrollView ref={scrollViewRef}>
+          {isPublished && (
             <Notice tone="info" icon="link" message={t("forms.builder.editNotice")} />
-          ) : (
+          )}
+          {!isPublished && !publishing.isSuccess && (
             <LimitNotice onSavePaused={() => publish("paused")} />
           )}
           <HeadingFields />

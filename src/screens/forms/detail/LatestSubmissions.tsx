@@ -34,6 +34,11 @@ export function LatestSubmissions({ form, query }: LatestSubmissionsProps) {
           <Badge tone="success" label={t("forms.unreadCount", { count: unreadCount })} />
         )}
       </View>
+      {submissions.length > 0 && (
+        <Text variant="caption" color="textMuted" className="-mt-2.5">
+          {t("forms.submissions.gridHint")}
+        </Text>
+      )}
       {query.isError && (
         <Notice tone="warning" icon="alert-circle" message={t("forms.submissions.stale")} />
       )}

@@ -34,7 +34,7 @@ export function LinkCard({ form }: { form: Form }) {
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{t("forms.detail.link")}</Text>
           <Text testID="form-link" selectable variant="caption" color="textMuted">
-            {form.url}
+            {form.url.replace(/^https?:\/\//, "")}
           </Text>
         </View>
       </View>
