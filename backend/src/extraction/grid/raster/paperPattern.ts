@@ -3,7 +3,6 @@ import { getHeight, padBox } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import type { ByDirection, Ruling } from "../types.ts"
-import type { GrayRaster } from "./grayRaster.ts"
 
 const MIN_PATTERN_LINE_COUNT = 7
 const SPACING_TOLERANCE = 0.2
@@ -15,7 +14,7 @@ const MIN_DRAWN_CONTRAST_RATIO = 1.6
 /** The paper's lines are at least this share of all traced length. */
 const PATTERN_QUANTILE = 0.3
 /** Lined paper goes on beyond this many text heights from the text, and a table's frame does not. */
-const MAX_FRAME_DISTANCE = 1.2
+const MAX_FRAME_DISTANCE = 0.9
 const MIN_DRAWN_ROW_RULING_COUNT = 3
 /** In points of a ruling, each about 0.4 text heights long. */
 const SMOOTHING_RADIUS = 3

@@ -1,7 +1,7 @@
-import { sumBy } from "es-toolkit"
+import { sumBy, unzip, windowed } from "es-toolkit"
 import { getCenterY, getHorizontalOverlap, getWidth } from "../../geometry.ts"
 import { getMean } from "../../statistics.ts"
-import { isNumericText } from "../content/valueTypes.ts"
+import { isNumericColumn, isNumericText } from "../content/valueTypes.ts"
 import { getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow, Layout } from "../types.ts"
 import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
@@ -15,27 +15,39 @@ export interface RowBoundary {
   isDrawn: boolean
   /** A number stands below a number, or a row runs across the columns. */
   isCertain: boolean
-  /** The lower row fills as many cells as the upper one, and none starts in lower case. */
+  /** The lower row starts a number, or is as full as the upper one and not mostly lower case. */
   resemblesNewRow: boolean
   /** In each shared column, the first word below would not have fitted on the line above. */
   canWrap: boolean
   /** Each cell below is under a phrase, and one of them starts in lower case. */
   continuesPhrases: boolean
-  isSparserBelow: boolean
+  /** The lower row lacks a cell, or two where the cells above start in lower case anyway. */
+  startsTail: boolean
   /** The share of the columns that the sparser of the two rows fills. */
   filledShare: number
 }
 
 const MIN_RULED_WIDTH_SHARE = 0.5
-/** In text heights. */
+// Lengths are in text heights.
 const SPACE_WIDTH = 0.5
+const DISTANCE_TOLERANCE = 0.5
+
 /** The tail of a wrapped number, such as a phone, is at most this share of its first line. */
 const MAX_NUMBER_TAIL_SHARE = 0.6
+
+interface ColumnSummary {
+  width: number
+  isNumeric: boolean
+}
 
 interface LinePair {
   upper: Fragment[]
   lower: Fragment[]
-  columnWidth: number
+  column: ColumnSummary
+}
+
+function startsInLowerCase(fragments: Fragment[]): boolean {
+  return /^[\p{Ll}(]/u.test(getFragmentText(fragments))
 }
 
 function areSeparateNumbers({ upper, lower }: LinePair): boolean {
@@ -55,69 +67,90 @@ function hasRulingBetween(upper: Fragment[], lower: Fragment[], layout: Layout):
   return ruledWidth >= MIN_RULED_WIDTH_SHARE * getWidth(bounds)
 }
 
-function hasFillEdgeBetween(pairs: Omit<LinePair, "columnWidth">[], layout: Layout): boolean {
-  const edgePairs = pairs.filter(({ upper, lower }) =>
-    layout.hasFillEdge(upper[0].line.box, lower[0].line.box),
-  )
-  return 2 * edgePairs.length > pairs.length
-}
-
-function measureBoundary(
+/** The last line above and the first line below the boundary, in each column that has both. */
+function pairLines(
   upperRow: FragmentRow,
   lowerRow: FragmentRow,
-  columnWidths: number[],
+  columns: ColumnSummary[],
+  textHeight: number,
+): LinePair[] {
+  return columns.flatMap((column, index) => {
+    const upper = groupTextRows(upperRow[index], textHeight).at(-1)
+    const lower = groupTextRows(lowerRow[index], textHeight).at(0)
+    return upper && lower ? { upper, lower, column } : []
+  })
+}
+
+function measureGeometry(
+  upperRow: FragmentRow,
+  lowerRow: FragmentRow,
+  pairs: LinePair[],
   layout: Layout,
 ) {
   const { textHeight } = layout
-  const pairs = columnWidths.flatMap((columnWidth, index) => {
-    const upper = groupTextRows(upperRow[index], textHeight).at(-1)
-    const lower = groupTextRows(lowerRow[index], textHeight).at(0)
-    return upper && lower ? { upper, lower, columnWidth } : []
-  })
-  const nearestLines =
-    pairs.length > 0 ? pairs : [{ upper: upperRow.flat(), lower: lowerRow.flat() }]
+  const wholeRows = { upper: upperRow.flat(), lower: lowerRow.flat() }
+  const nearestLines = pairs.length > 0 ? pairs : [wholeRows]
   const distances = nearestLines.map(
-    ({ upper, lower }) => getRowCenter(lower) - getRowCenter(upper),
+    ({ upper, lower }) => (getRowCenter(lower) - getRowCenter(upper)) / textHeight,
   )
-  const nearDistances = distances.filter(
-    (distance) => distance < Math.min(...distances) + textHeight / 2,
+  const fillEdges = nearestLines.filter(({ upper, lower }) =>
+    layout.hasFillEdge(upper[0].line.box, lower[0].line.box),
   )
-  const overflowsColumn = ({ upper, lower, columnWidth }: LinePair) =>
+  const overflowsColumn = ({ upper, lower, column }: LinePair) =>
     getWidth(getFragmentBox(upper)) + SPACE_WIDTH * textHeight + getLength(lower[0].words[0]) >
-    columnWidth
-  const startsInLowerCase = pairs.some(({ lower }) => /^[\p{Ll}(]/u.test(getFragmentText(lower)))
-  const filledCount = countFilledCells(lowerRow)
+    column.width
   return {
-    distance: getMean(nearDistances) / textHeight,
-    hasRuling: hasRulingBetween(upperRow.flat(), lowerRow.flat(), layout),
-    hasFillEdge: hasFillEdgeBetween(nearestLines, layout),
-    isCertain:
-      pairs.some(areSeparateNumbers) || hasSpanningText(upperRow) || hasSpanningText(lowerRow),
-    resemblesNewRow: filledCount >= Math.max(2, countFilledCells(upperRow)) && !startsInLowerCase,
+    distance: getMean(
+      distances.filter((distance) => distance < Math.min(...distances) + DISTANCE_TOLERANCE),
+    ),
+    hasRuling: hasRulingBetween(wholeRows.upper, wholeRows.lower, layout),
+    hasFillEdge: 2 * fillEdges.length > nearestLines.length,
     canWrap: pairs.length > 0 && pairs.every(overflowsColumn),
-    continuesPhrases:
-      startsInLowerCase &&
-      pairs.length === filledCount &&
-      pairs.every(({ upper }) => getFragmentText(upper).includes(" ")),
-    isSparserBelow: filledCount < countFilledCells(upperRow),
-    filledShare: Math.min(filledCount, countFilledCells(upperRow)) / lowerRow.length,
   }
+}
+
+function measureWording(upperRow: FragmentRow, lowerRow: FragmentRow, pairs: LinePair[]) {
+  const [upperCount, lowerCount] = [upperRow, lowerRow].map(countFilledCells)
+  const lowerCaseCount = pairs.filter(({ lower }) => startsInLowerCase(lower)).length
+  const startsValue = ({ upper, lower, column }: LinePair) =>
+    column.isNumeric &&
+    isNumericText(getFragmentText(lower)) &&
+    !isNumericText(getFragmentText(upper))
+  return {
+    isCertain: pairs.some(areSeparateNumbers) || [upperRow, lowerRow].some(hasSpanningText),
+    resemblesNewRow:
+      pairs.some(startsValue) ||
+      (lowerCount >= Math.max(2, upperCount) && 2 * lowerCaseCount <= pairs.length),
+    continuesPhrases:
+      lowerCaseCount > 0 &&
+      pairs.length === lowerCount &&
+      pairs.every(({ upper }) => getFragmentText(upper).includes(" ")),
+    startsTail:
+      upperCount - lowerCount > (pairs.some(({ upper }) => startsInLowerCase(upper)) ? 1 : 0),
+    filledShare: Math.min(upperCount, lowerCount) / lowerRow.length,
+  }
+}
+
+function summarizeColumns(rows: FragmentRow[]): ColumnSummary[] {
+  return unzip(rows).map((cells) => {
+    const ownCells = cells.filter((cell) => cell.length > 0 && !hasSpanningText([cell]))
+    return {
+      width: Math.max(0, ...ownCells.map((cell) => getWidth(getFragmentBox(cell)))),
+      isNumeric: isNumericColumn(ownCells.map(getFragmentText)),
+    }
+  })
 }
 
 /** Element `index` describes the boundary between `rows[index]` and `rows[index + 1]`. */
 export function measureBoundaries(rows: FragmentRow[], layout: Layout): RowBoundary[] {
-  const regularRows = rows.filter((row) => !hasSpanningText(row))
-  const columnWidths = rows[0].map((_, index) =>
-    Math.max(
-      0,
-      ...regularRows.map((row) =>
-        row[index].length > 0 ? getWidth(getFragmentBox(row[index])) : 0,
-      ),
-    ),
-  )
-  const boundaries = rows
-    .slice(1)
-    .map((row, index) => measureBoundary(rows[index], row, columnWidths, layout))
+  const columns = summarizeColumns(rows)
+  const boundaries = windowed(rows, 2).map(([upperRow, lowerRow]) => {
+    const pairs = pairLines(upperRow, lowerRow, columns, layout.textHeight)
+    return {
+      ...measureGeometry(upperRow, lowerRow, pairs, layout),
+      ...measureWording(upperRow, lowerRow, pairs),
+    }
+  })
   // Where rulings mark the rows, an occasional change of fill is a shadow.
   const isStriped =
     2 * boundaries.filter(({ hasFillEdge }) => hasFillEdge).length >
