@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto"
 import { describe, expect, it } from "vitest"
 import { expectError } from "../../test/expectError.ts"
 import { runInParallel } from "../../test/runInParallel.ts"
-import { createSavedTable, createTableRows, putTable } from "../../test/tableRequests.ts"
+import {
+  createSavedTable,
+  createSaveTableBody,
+  createTableRows,
+  putTable,
+} from "../../test/tableRequests.ts"
 import { setUpTestServer, type Seller } from "../../test/testServer.ts"
 import { users } from "../db/schema/users.ts"
 import { MAX_CELL_LENGTH, MAX_TABLE_COLUMNS, MAX_TABLE_ROWS } from "../domain/limits.ts"
@@ -88,4 +93,11 @@ it("refuses rows that share an id", async () => {
     400,
     "invalid_request",
   )
+})
+
+it("reports only the first of many malformed rows", async () => {
+  const { api } = await server.createSeller()
+  const rows = [...createTableRows(2), ...Array<unknown>(1000).fill({ lowConfidence: [0, 0] })]
+  const { body } = await api.put(`/tables/${randomUUID()}`).send({ ...createSaveTableBody(), rows })
+  expect(body.error.details.issues).toMatchObject([{ path: "rows.2" }])
 })

@@ -15,7 +15,18 @@ const keySchema = z.string().min(1).max(MAX_KEY_LENGTH)
 /** Not `textSchema`: a table's text is stored verbatim. */
 const cellTextSchema = z.string().max(MAX_CELL_LENGTH)
 const tableSourceSchema = z.enum(TABLE_SOURCES).meta({ id: "TableSource" })
-const versionIdsSchema = z.array(idSchema).max(MAX_REMOVED_VERSION_IDS)
+
+/** Reports only the first invalid item: collecting every issue of a 10 MB body takes seconds. */
+function createListSchema<Item extends z.ZodType>(itemSchema: Item, maxLength: number) {
+  return z.preprocess((items, context) => {
+    const index = Array.isArray(items)
+      ? items.findIndex((item) => !z.validate(itemSchema, item))
+      : -1
+    if (index >= 0)
+      context.addIssue({ code: "custom", path: [index], message: "Does not match its schema" })
+    return items
+  }, z.array(itemSchema).max(maxLength))
+}
 
 function hasUniqueIds(items: { id: string }[]): boolean {
   return new Set(items.map(({ id }) => id)).size === items.length
@@ -54,8 +65,11 @@ const contentShape = {
   source: tableSourceSchema,
   sourceJobId: idSchema.nullable(),
   formId: idSchema.nullable(),
-  columns: z.array(columnSchema).max(MAX_TABLE_COLUMNS).refine(hasUniqueIds, "Duplicate column id"),
-  rows: z.array(rowSchema).max(MAX_TABLE_ROWS).refine(hasUniqueIds, "Duplicate row id"),
+  columns: createListSchema(columnSchema, MAX_TABLE_COLUMNS).refine(
+    hasUniqueIds,
+    "Duplicate column id",
+  ),
+  rows: createListSchema(rowSchema, MAX_TABLE_ROWS).refine(hasUniqueIds, "Duplicate row id"),
   savedAt: dateTimeSchema.nullable(),
   updatedAt: dateTimeSchema,
 }
@@ -66,7 +80,7 @@ export const saveTableBodySchema = z
   .object({
     ...contentShape,
     versionId: idSchema.meta({ description: "Generated for each save. Makes a replay harmless." }),
-    replacedVersionIds: versionIdsSchema.meta({
+    replacedVersionIds: createListSchema(idSchema, MAX_REMOVED_VERSION_IDS).meta({
       description: "The versions that this save derives from. Any other is kept as a conflict.",
     }),
   })
@@ -115,7 +129,7 @@ export const deleteTableQuerySchema = z.object({
   versionIds: z
     .string()
     .transform((list) => list.split(","))
-    .pipe(versionIdsSchema)
+    .pipe(z.array(idSchema).max(MAX_REMOVED_VERSION_IDS))
     .optional()
     .meta({ description: "Comma-separated. Defaults to every version." }),
 })
