@@ -43,11 +43,12 @@ function createFlaggedTable(language: "en" | "es"): Table {
 
 test("editor views", async ({ app, t, language, editor, openTable, takeScreenshot }) => {
   await openTable(createFlaggedTable(language))
-  for (const view of ["totals", "districts", "cards", "grid"] as const) {
+  for (const view of ["grid", "cards", "districts", "totals"] as const) {
     await app.pressButton(t(`editor.views.${view}`))
     await takeScreenshot(`editor-${view}`)
   }
 
+  await app.pressButton(t("editor.views.grid"))
   await editor.searchRows("florida")
   await takeScreenshot("editor-search")
   await editor.searchRows("zapallo")

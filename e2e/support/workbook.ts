@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises"
 import { read, utils } from "xlsx"
 import type { AppDriver } from "./AppDriver"
 
-export interface DownloadedWorkbook {
+interface DownloadedWorkbook {
   fileName: string
   sheetName: string
   /** The header first. */

@@ -5,7 +5,7 @@ import { clearFlag } from "./flags"
 import type { TableContent } from "./tableContent"
 import { assertWithinLimit } from "./tableLimits"
 
-export type ColumnSettings = Pick<Column, "name" | "kind" | "role">
+type ColumnSettings = Pick<Column, "name" | "kind" | "role">
 
 const GENERIC_KINDS: ColumnKind[] = ["text", "number"]
 

@@ -5,7 +5,7 @@ import { getInternationalDigits } from "./phoneDigits"
 import { areNearlyEqual, getComparisonKey } from "./similarity"
 import { compareKeys } from "./sortRows"
 
-export interface DuplicateGroup {
+interface DuplicateGroup {
   reason: "phone" | "nameAndAddress"
   /** Two or more, in table order. */
   rows: Row[]

@@ -99,8 +99,8 @@ function mergeCell(target: Row, rows: Row[], column: Column, values: string[]): 
 }
 
 /**
- * Merges the rows of `rowIds` into the first of them without losing a value: products are added
- * up, and other differing values are joined, flagged and offered as alternatives.
+ * Merges the rows of `rowIds` into the first of them. Products are added up. Any other cell whose
+ * values differ is flagged, with each value as an alternative.
  */
 export function mergeRows({ columns, rows }: TableContent, rowIds: string[]): Row[] {
   const mergedIds = new Set(rowIds)

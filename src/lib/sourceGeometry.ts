@@ -6,7 +6,7 @@ export interface Size {
   height: number
 }
 
-export interface Rectangle extends Size {
+interface Rectangle extends Size {
   left: number
   top: number
 }

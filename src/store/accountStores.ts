@@ -3,6 +3,7 @@ import { captureAccountStore } from "./captureStore"
 import { receiptAccountStore } from "./receiptStore"
 import { draftStore } from "./draftStore"
 import { formDraftStore } from "./formDraftStore"
+import { photoCacheStore } from "./photoCacheStore"
 import { tableIndexStore } from "./tableIndexStore"
 import { tableStore } from "./tableStore"
 
@@ -12,6 +13,7 @@ export const accountStores: AccountStore[] = [
   receiptAccountStore,
   draftStore,
   formDraftStore,
+  photoCacheStore,
   tableStore,
   tableIndexStore,
 ]

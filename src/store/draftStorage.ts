@@ -7,7 +7,7 @@ const SNAPSHOT_PREFIX = "drafts/"
 const PATCH_PREFIX = "draftPatches/"
 const MAX_PATCH_ROW_COUNT = 100
 
-export interface StoredDraft {
+interface StoredDraft {
   table: Table
   /** Milliseconds since the epoch. */
   editedAt: number

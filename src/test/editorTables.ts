@@ -6,7 +6,7 @@ const EXTRA_COLUMN_NAMES = ["Precio", "Pago", "Fecha", "Despacho", "Código"]
 const REPEATED_CUSTOMER_INTERVAL = 25
 
 /** Reads "name|phone|address|district|products|quantity|notes". Missing fields are empty. */
-export function parseOrderLine(line: string): OrderValues {
+function parseOrderLine(line: string): OrderValues {
   const [name, phone, address, district, products, quantity, notes] = `${line}||||||`.split("|")
   return { name, phone, address, district, products, quantity, notes }
 }

@@ -100,8 +100,8 @@ export const editor: typeof english.editor = {
     invalidPhone: "Aún no es un teléfono válido. Se guardará marcado para revisar.",
   },
   review: {
-    flaggedCount_one: "{{count}} celda por revisar",
-    flaggedCount_other: "{{count}} celdas por revisar",
+    flaggedCount_one: "{{count}} celda dudosa",
+    flaggedCount_other: "{{count}} celdas dudosas",
     start: "Revisar",
     position: "{{number}} de {{total}}",
     skip: "Saltar",
@@ -122,7 +122,7 @@ export const editor: typeof english.editor = {
   },
   photo: {
     title: "Foto original",
-    hint: "Toca dos veces para acercar",
+    hint: "Pellizca para acercar",
     open: "Ver foto completa",
     label: "La foto de la que se leyó esta celda",
     unavailable: "No pudimos cargar la foto.",

@@ -16,6 +16,7 @@ import { createOrderTable } from "@/test/tableFactory"
 import { installTestAdapters } from "@/test/testAdapters"
 import { EditorScreen } from "./EditorScreen"
 
+jest.useFakeTimers()
 jest.mock("expo-haptics")
 jest.mock("@/services/toast")
 jest.mock("@/components/grid/GridCell", () => ({
@@ -42,7 +43,7 @@ function renderEditor(tableId = table.id) {
 }
 
 async function pressButton(label: string) {
-  const button = await screen.findByLabelText(label, {}, { timeout: 30_000 })
+  const button = await screen.findByLabelText(label)
   await act(async () => fireEvent.press(button))
 }
 
@@ -67,9 +68,7 @@ afterEach(async () => {
 
 it("mounts only the rows near the viewport", async () => {
   renderEditor()
-  expect((await screen.findAllByTestId("grid-row", {}, { timeout: 30_000 })).length).toBeLessThan(
-    30,
-  )
+  expect((await screen.findAllByTestId("grid-row")).length).toBeLessThan(30)
 })
 
 it("re-renders only the edited row", async () => {

@@ -1,8 +1,9 @@
-import { useDeferredValue, useState } from "react"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { IconButton } from "@/components/IconButton"
 import { StackScreen } from "@/components/Screen"
 import { isDraftDirty, type Draft } from "@/lib/draft"
+import { getTableTitle } from "@/lib/tableTitle"
 import { EditorFooter } from "./EditorFooter"
 import { EditorNotices } from "./EditorNotices"
 import { EditorToolbar, type ViewName } from "./EditorToolbar"
@@ -42,8 +43,6 @@ export function TableEditor({ draft, targetRowId }: { draft: Draft; targetRowId?
   const { sheet, focus, query, commands } = useEditorState(table.id, targetRowId)
   const [viewName, setViewName] = useState<ViewName>("grid")
   const { rows, appliedQuery } = useRowSearch(table.rows, query)
-  // A row that is added while searching can be scrolled to only once the search has cleared.
-  const appliedFocus = useDeferredValue(focus)
   useAppendedRowFocus(table.rows, commands)
 
   const isDirty = isDraftDirty(draft)
@@ -53,7 +52,7 @@ export function TableEditor({ draft, targetRowId }: { draft: Draft; targetRowId?
       : t("editor.matchCount", { count: rows.length, total: table.rows.length })
   return (
     <StackScreen
-      title={table.title || t("editor.untitled")}
+      title={getTableTitle(table)}
       subtitle={`${rowCountText} · ${t(isDirty ? "editor.unsaved" : "editor.saved")}`}
       titleAction={{
         hint: t("editor.rename"),
@@ -79,7 +78,7 @@ export function TableEditor({ draft, targetRowId }: { draft: Draft; targetRowId?
         commands={commands}
         rows={rows}
         query={appliedQuery}
-        focus={appliedFocus}
+        focus={focus}
       />
       <EditorFooter table={table} isDirty={isDirty} />
       {sheet && (

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { ActionSheet, type SheetAction } from "@/components/ActionSheet"
+import { getTableTitle } from "@/lib/tableTitle"
 import type { EditorProps } from "../editorProps"
 import { openPasteOrder, openScanMore } from "../scanMore"
 
@@ -34,7 +35,7 @@ export function TableMenu({ table, commands }: EditorProps) {
   const columnCount = t("common.columnCount", { count: table.columns.length })
   return (
     <ActionSheet
-      title={table.title || t("editor.untitled")}
+      title={getTableTitle(table)}
       subtitle={`${rowCount} · ${columnCount}`}
       actions={actions.filter((action) => action !== false)}
       onClose={commands.closeSheet}

@@ -14,7 +14,7 @@ import { formatDeliveryList, groupByDistrict, type DistrictGroup } from "@/lib/d
 import type { EditorProps } from "../editorProps"
 import { getOrderField } from "../orderFields"
 import { ShareHeader, shareText } from "./ShareHeader"
-import { ViewMessage } from "./ViewMessage"
+import { MissingColumnMessage } from "./ViewMessage"
 import { LIST_PROPS, type ViewProps } from "./viewProps"
 
 /** Without `row`, the item is the group's heading. */
@@ -82,18 +82,7 @@ export function DistrictsView({ table, rows, commands }: ViewProps) {
     [groups],
   )
   if (!column) {
-    return (
-      <ViewMessage
-        icon="map-pin"
-        title={t("editor.districts.missingTitle")}
-        message={t("editor.districts.missingMessage")}
-        action={{
-          variant: "tonal",
-          label: t("editor.column.manage"),
-          onPress: () => commands.openSheet({ type: "columnList" }),
-        }}
-      />
-    )
+    return <MissingColumnMessage viewName="districts" icon="map-pin" commands={commands} />
   }
 
   const formatGroups = (sharedGroups: DistrictGroup[]) =>

@@ -9,7 +9,7 @@ import { formatNumber } from "@/lib/numbers"
 import { sumQuantities, type ProductTotal } from "@/lib/orderItems"
 import { computeProductTotals, formatProductTotals } from "@/lib/productTotals"
 import { ShareHeader } from "./ShareHeader"
-import { ViewMessage } from "./ViewMessage"
+import { MissingColumnMessage } from "./ViewMessage"
 import { LIST_PROPS, type ViewProps } from "./viewProps"
 
 function TotalRow({ total, maxQuantity }: { total: ProductTotal; maxQuantity: number }) {
@@ -40,18 +40,7 @@ export function TotalsView({ table, rows, commands }: ViewProps) {
   const { t } = useTranslation()
   const totals = useMemo(() => computeProductTotals(table.columns, rows), [table.columns, rows])
   if (totals.length === 0) {
-    return (
-      <ViewMessage
-        icon="package"
-        title={t("editor.totals.missingTitle")}
-        message={t("editor.totals.missingMessage")}
-        action={{
-          variant: "tonal",
-          label: t("editor.column.manage"),
-          onPress: () => commands.openSheet({ type: "columnList" }),
-        }}
-      />
-    )
+    return <MissingColumnMessage viewName="totals" icon="package" commands={commands} />
   }
 
   const unitCount = sumQuantities(totals)
