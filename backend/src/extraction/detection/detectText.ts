@@ -18,6 +18,7 @@ import {
 import { warpBitmap } from "../image/warpBitmap.ts"
 import type { Detector } from "../inference/models.ts"
 import type { PageRaster } from "../types.ts"
+import { blendTextMaps } from "./blendTextMaps.ts"
 import { computeTextMap } from "./computeTextMap.ts"
 import { estimatePerspective } from "./estimatePerspective.ts"
 import { extendRegions } from "./extendRegions.ts"
@@ -79,13 +80,6 @@ function getPageFrame(image: Size, survey: Survey): PageFrame {
   }
 }
 
-/** Averages `other` into `map`, so that text found at either scale stays above the threshold. */
-function blendMaps({ data }: Bitmap, other: Bitmap): void {
-  for (let index = 0; index < data.length; index++) {
-    data[index] = (data[index] + other.data[index]) >> 1
-  }
-}
-
 /** Rectifies the upright RGB `image` and locates its text lines. `survey` must have found text. */
 export async function detectText(
   image: Bitmap,
@@ -106,8 +100,11 @@ export async function detectText(
   const raster = rectify(await resizeBitmap(image, scale), scaleSize(frame, scale))
   const inputScale = getScale(DETECTION_TEXT_HEIGHT) / scale
   const input = await resizeBitmap(raster, DETECTION_SQUEEZE * inputScale, inputScale)
-  const map = await computeTextMap(input, detect)
-  if (survey.textHeight >= MIN_SURVEY_TEXT_HEIGHT) blendMaps(map, rectify(survey.map, map, [0]))
+  const fineMap = await computeTextMap(input, detect)
+  const map =
+    survey.textHeight >= MIN_SURVEY_TEXT_HEIGHT
+      ? blendTextMaps(fineMap, rectify(survey.map, fineMap, [0]))
+      : fineMap
   const detected = resizeRegions(findTextRegions(map), map, raster)
   const refined = extendRegions(joinRegions(detected), convertToGray(raster))
   const regions = resizeRegions(refined, raster, frame)

@@ -20,10 +20,13 @@ const MAX_GLYPH_REACH = 0.3
 
 /** Divides the frames and the width of a line among `emissions`, counted from its first frame. */
 export function locateCharacters(
-  emissions: readonly Emission[],
+  allEmissions: readonly Emission[],
   { originX, frameWidth }: LineFrames,
   layout: FrameLayout,
 ): LineCharacter[] {
+  const emissions = allEmissions.filter(
+    ({ text }, index) => text !== " " || (index > 0 && index < allEmissions.length - 1),
+  )
   const reach = MAX_GLYPH_REACH * layout.height
   const getX = (frame: number) => originX + (layout.frameStart + frame) * frameWidth
   const getBoundary = (index: number) => {

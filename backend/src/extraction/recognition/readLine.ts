@@ -39,5 +39,5 @@ export async function readLine(
   const otherViews = isClear(output) ? [] : [await readCrop(SECOND_MARGIN_Y, SECOND_STRETCH)]
   const frameWidth = getWidth(box) / output.frameCount
   const frames = { ...output, originX: box.left, frameWidth, otherViews }
-  return decodeLine(createLineFromOutput(region, frames), "text")
+  return { ...decodeLine(createLineFromOutput(region, frames), "text"), box: region.box }
 }

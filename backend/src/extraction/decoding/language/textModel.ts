@@ -16,8 +16,14 @@ import { appendToContext, getSpellingProbability, SPELLING_SYMBOLS } from "./spe
 
 const LANGUAGE_WEIGHT = 0.8
 /** Offsets the cost of an average character, so that short readings have no advantage. */
-const CHARACTER_BONUS = 1.8
-const DIGIT_BONUS = 2.6
+const CHARACTER_BONUS = 2.3
+const DIGIT_BONUS = 3
+const SEPARATOR_BONUS = 1.5
+const TOKEN_BONUS = 1.5
+/** The share of unlisted words that are codes or initials, which no spelling rule governs. */
+const CODE_SHARE = 0.3
+const CODE_END_PROBABILITY = 0.45
+const CODE_LETTER_PROBABILITY = (1 - CODE_END_PROBABILITY) / (SPELLING_SYMBOLS.length - 1)
 const DIGIT_PROBABILITY = 0.1
 const NUMBER_END_PROBABILITY = 0.26
 /** Of a letter and a digit with nothing between them, as in "x2". */
@@ -47,6 +53,7 @@ interface Prefix {
   cursors: PhraseCursor[]
   unlistedProbability: number
   spellingContext: number
+  codeProbability: number
 }
 
 function createPrefix(
@@ -55,11 +62,19 @@ function createPrefix(
   cursors: PhraseCursor[],
   unlistedProbability = 0,
 ): Prefix {
-  return { tokenType, logProbability, cursors, unlistedProbability, spellingContext: 0 }
+  return {
+    tokenType,
+    logProbability,
+    cursors,
+    unlistedProbability,
+    spellingContext: 0,
+    codeProbability: CODE_SHARE * unlistedProbability,
+  }
 }
 
-function getWordProbability({ tokenType, cursors, unlistedProbability }: Prefix): number {
-  return tokenType === "word" ? getCursorProbability(cursors) + unlistedProbability : 1
+function getWordProbability(prefix: Prefix): number {
+  if (prefix.tokenType !== "word") return 1
+  return getCursorProbability(prefix.cursors) + prefix.unlistedProbability + prefix.codeProbability
 }
 
 function extendWord(word: Prefix, symbol: string): Prefix {
@@ -70,6 +85,8 @@ function extendWord(word: Prefix, symbol: string): Prefix {
     cursors: advanceCursors(word.cursors, symbol),
     unlistedProbability: Math.max(Number.MIN_VALUE, word.unlistedProbability * probability),
     spellingContext: appendToContext(word.spellingContext, symbol),
+    codeProbability:
+      word.codeProbability * (symbol === " " ? CODE_END_PROBABILITY : CODE_LETTER_PROBABILITY),
   }
 }
 
@@ -120,6 +137,12 @@ function appendSymbol(model: TextModel, prefix: Prefix, symbol: string): Prefix 
   return endToken(prefix, isInNumber ? NUMBER_PUNCTUATION_PROBABILITY : PUNCTUATION_PROBABILITY)
 }
 
+function getBonus(previous: Prefix, { tokenType }: Prefix): number {
+  if (tokenType === "separator") return SEPARATOR_BONUS
+  const tokenBonus = previous.tokenType === "separator" ? TOKEN_BONUS : 0
+  return tokenBonus + (tokenType === "number" ? DIGIT_BONUS : CHARACTER_BONUS)
+}
+
 class TextState implements LanguageState {
   readonly score: number
 
@@ -134,8 +157,7 @@ class TextState implements LanguageState {
 
   advance(symbol: string): TextState {
     const prefix = appendSymbol(this.model, this.prefix, symbol)
-    const bonus = prefix.tokenType === "number" ? DIGIT_BONUS : CHARACTER_BONUS
-    return new TextState(this.model, prefix, this.bonus + bonus)
+    return new TextState(this.model, prefix, this.bonus + getBonus(this.prefix, prefix))
   }
 
   getFinalScore(): number {
