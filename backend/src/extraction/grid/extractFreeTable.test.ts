@@ -146,6 +146,13 @@ describe("surroundings", () => {
     expect(rows).toEqual(STOCK_ROWS)
   })
 
+  it("leaves out the name and date above a ruled table of words", async () => {
+    const table = ["Fruta  | Origen | Color", "Pera   | Talca  | Verde", "Uva    | Elqui  | Negra"]
+    expect((await readDrawing(["Ana Soto          Lunes", "", "", ...table]))[0]).toBe(
+      "Fruta|Origen|Color",
+    )
+  })
+
   it("keeps a table's own numbering", async () => {
     const rows = await readDrawing(STOCK.map((line, index) => `${index || "N"}    ${line}`))
     expect(rows).toEqual(STOCK_ROWS.map((row, index) => `${index || "N"}|${row}`))

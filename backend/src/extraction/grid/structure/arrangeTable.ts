@@ -20,8 +20,12 @@ function findTextRows({ fragments, textHeight }: Layout): Fragment[][] {
     fragments,
     ({ line, box }) => line.text === "" && getWidth(box) < MIN_WORD_WIDTH * textHeight,
   )
-  const rows = groupTextRows(texts, textHeight)
-    .filter((row) => !isNoiseRow(row) || row.some(({ line }) => line.text === ""))
+  const allRows = groupTextRows(texts, textHeight)
+  const isRead = (row: Fragment[]) => !isNoiseRow(row)
+  // Unread ink above or below all the text is usually the edge of the paper.
+  const rows = allRows
+    .slice(allRows.findIndex(isRead), allRows.findLastIndex(isRead) + 1)
+    .filter((row) => isRead(row) || row.some(({ line }) => line.text === ""))
     .map((row) => ({ row, center: getRowCenter(row) }))
   for (const fragment of marks) {
     const getOffset = ({ center }: { center: number }) =>

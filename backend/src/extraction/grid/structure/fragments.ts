@@ -1,10 +1,14 @@
 import { getCenterX, getUnionBox } from "../../geometry.ts"
+import { getMean } from "../../statistics.ts"
 import { sliceLineByX } from "../../textLine.ts"
 import type { Box, LineCharacter } from "../../types.ts"
 import { containsPosition, getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow } from "../types.ts"
 
 const MIN_CLEAR_PROBABILITY = 0.9
+
+const MIN_WORD_PROBABILITY = 0.7
+const MIN_WORD_LENGTH = 3
 
 export function getFragmentText(fragments: Fragment[]): string {
   return fragments
@@ -22,6 +26,22 @@ export function isNoiseRow(row: Fragment[]): boolean {
     characters.length <= 1 &&
     characters.every(({ probability }) => probability < MIN_CLEAR_PROBABILITY)
   )
+}
+
+/** Whether `fragment` is more than a mark that happens to read as a character or two. */
+export function isWord({ line }: Fragment): boolean {
+  return (
+    line.characters.filter(({ probability }) => probability >= MIN_WORD_PROBABILITY).length >=
+    MIN_WORD_LENGTH
+  )
+}
+
+/** Whether a column is mostly unclear marks, such as the holes of a spiral binding. */
+export function holdsOnlyMarks(column: Fragment[]): boolean {
+  const probabilities = column.flatMap(({ line }) =>
+    line.characters.map(({ probability }) => probability),
+  )
+  return !column.some(isWord) && getMean(probabilities) < MIN_CLEAR_PROBABILITY
 }
 
 export function countFilledCells(row: FragmentRow): number {

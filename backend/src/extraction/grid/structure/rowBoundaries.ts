@@ -4,7 +4,13 @@ import { getMean } from "../../statistics.ts"
 import { isNumericColumn, isNumericText } from "../content/valueTypes.ts"
 import { getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow, Layout } from "../types.ts"
-import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
+import {
+  countFilledCells,
+  getFragmentBox,
+  getFragmentText,
+  hasSpanningText,
+  holdsOnlyMarks,
+} from "./fragments.ts"
 import { getRowCenter, groupTextRows } from "./textRows.ts"
 
 /** The evidence on whether a row of text continues the cells above it. */
@@ -15,7 +21,7 @@ export interface RowBoundary {
   isDrawn: boolean
   /** A number stands below a number, or a row runs across the columns. */
   isCertain: boolean
-  /** The lower row starts a number, or is as full as the upper one and not mostly lower case. */
+  /** The lower row starts a number, or is about as full as the upper and not mostly lower case. */
   resemblesNewRow: boolean
   /** In each shared column, the first word below would not have fitted on the line above. */
   canWrap: boolean
@@ -28,6 +34,8 @@ export interface RowBoundary {
 }
 
 const MIN_RULED_WIDTH_SHARE = 0.5
+const MIN_WRAPPED_WIDTH_SHARE = 0.9
+const MIN_NEW_ROW_FILL = 0.75
 // Lengths are in text heights.
 const SPACE_WIDTH = 0.5
 const DISTANCE_TOLERANCE = 0.5
@@ -98,7 +106,7 @@ function measureGeometry(
   )
   const overflowsColumn = ({ upper, lower, column }: LinePair) =>
     getWidth(getFragmentBox(upper)) + SPACE_WIDTH * textHeight + getLength(lower[0].words[0]) >
-    column.width
+    MIN_WRAPPED_WIDTH_SHARE * column.width
   return {
     distance: getMean(
       distances.filter((distance) => distance < Math.min(...distances) + DISTANCE_TOLERANCE),
@@ -120,7 +128,8 @@ function measureWording(upperRow: FragmentRow, lowerRow: FragmentRow, pairs: Lin
     isCertain: pairs.some(areSeparateNumbers) || [upperRow, lowerRow].some(hasSpanningText),
     resemblesNewRow:
       pairs.some(startsValue) ||
-      (lowerCount >= Math.max(2, upperCount) && 2 * lowerCaseCount <= pairs.length),
+      (lowerCount >= Math.max(2, MIN_NEW_ROW_FILL * upperCount) &&
+        2 * lowerCaseCount <= pairs.length),
     continuesPhrases:
       lowerCaseCount > 0 &&
       pairs.length === lowerCount &&
@@ -144,10 +153,17 @@ function summarizeColumns(rows: FragmentRow[]): ColumnSummary[] {
 /** Element `index` describes the boundary between `rows[index]` and `rows[index + 1]`. */
 export function measureBoundaries(rows: FragmentRow[], layout: Layout): RowBoundary[] {
   const columns = summarizeColumns(rows)
-  const boundaries = windowed(rows, 2).map(([upperRow, lowerRow]) => {
+  const isBinding = unzip(rows).map(
+    (cells, index, { length }) =>
+      (index === 0 || index === length - 1) && holdsOnlyMarks(cells.flat()),
+  )
+  const ignoreBinding = (row: FragmentRow) =>
+    row.map((cell, index) => (isBinding[index] ? [] : cell))
+  const boundaries = windowed(rows, 2).map((pair) => {
+    const [upperRow, lowerRow] = pair.map(ignoreBinding)
     const pairs = pairLines(upperRow, lowerRow, columns, layout.textHeight)
     return {
-      ...measureGeometry(upperRow, lowerRow, pairs, layout),
+      ...measureGeometry(pair[0], pair[1], pairs, layout),
       ...measureWording(upperRow, lowerRow, pairs),
     }
   })

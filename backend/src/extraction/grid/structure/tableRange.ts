@@ -2,7 +2,13 @@ import { getVerticalOverlap } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
 import type { FragmentRow, Layout } from "../types.ts"
-import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
+import {
+  countFilledCells,
+  getFragmentBox,
+  getFragmentText,
+  hasSpanningText,
+  isWord,
+} from "./fragments.ts"
 
 /** A full row fills at least this share of the cells that a typical row fills. */
 const MIN_FULL_ROW_SHARE = 0.6
@@ -22,6 +28,7 @@ interface RowSummary {
   isRegular: boolean
   isSpanning: boolean
   isFull: boolean
+  hasWords: boolean
   /** Lies beside a vertical ruling. */
   isRuled: boolean
   /** Has words above numeric columns, and no number. */
@@ -51,6 +58,7 @@ function summarizeRows(rows: FragmentRow[], { rulings, textHeight }: Layout): Ro
       isRegular: filledCount > 1 && !isSpanning,
       isSpanning,
       isFull,
+      hasWords: row.flat().some(isWord),
       isRuled: rulings.vertical.some(
         (ruling) => 2 * getVerticalOverlap(ruling, boxes[index]) > textHeight,
       ),
@@ -98,6 +106,21 @@ function findStart(rows: RowSummary[]): number {
   return start
 }
 
+/** The table ends after its last data row, at a very wide gap or at one before mere marks. */
+function findEnd(rows: RowSummary[]): number {
+  const lastDataIndex = Math.max(
+    0,
+    rows.findLastIndex((row) => row.isRegular && !row.hasLabels && (row.hasWords || row.isFull)),
+  )
+  const end = rows.findIndex(
+    (row, index) =>
+      index > lastDataIndex &&
+      row.gapAbove >
+        (rows.slice(index).some(({ hasWords }) => hasWords) ? MAX_TRAILING_GAP : MIN_WIDE_GAP),
+  )
+  return end === -1 ? rows.length : end
+}
+
 /** The index of the header at the top of the vertical rulings, or 0 if they do not start at one. */
 function skipUnruledRows(rows: RowSummary[]): number {
   const index = rows.findIndex((row) => row.isRuled)
@@ -112,11 +135,7 @@ function skipUnruledRows(rows: RowSummary[]): number {
 export function findTableRange(rows: FragmentRow[], layout: Layout): [start: number, end: number] {
   const summaries = summarizeRows(rows, layout)
   if (!summaries.some((row) => row.isRegular)) return [0, rows.length]
-  const lastDataIndex = summaries.findLastIndex((row) => row.isRegular && !row.hasLabels)
   const offset = Math.max(skipProse(summaries), skipUnruledRows(summaries))
   const start = offset + findStart(summaries.slice(offset))
-  const end = summaries.findIndex(
-    (row, index) => index > Math.max(start, lastDataIndex) && row.gapAbove > MAX_TRAILING_GAP,
-  )
-  return [start, end === -1 ? rows.length : end]
+  return [start, start + findEnd(summaries.slice(start))]
 }
