@@ -3,7 +3,7 @@ import { decodeCell } from "../../decoding/decodeCell.ts"
 import type { ExtractedCell, Page } from "../../types.ts"
 import { isAtLeast } from "../boundaries.ts"
 import type { Entry, Order, Segment } from "../types.ts"
-import { normalizeQuantity } from "./quantities.ts"
+import { normalizeQuantity, recoverQuantity } from "./quantities.ts"
 
 const MIN_ASSIGNMENT_CONFIDENCE = 0.8
 
@@ -47,18 +47,18 @@ function pairQuantities(segments: readonly Segment[]): Map<number, Segment> {
 export function decodeEntries(segments: readonly Segment[], page: Page | null): Entry[] {
   const quantities = pairQuantities(segments)
   const pairedSegments = new Set(quantities.values())
-  return segments.flatMap((segment, index) => {
+  const hasLooseQuantity = segments.some(
+    (segment) => segment.field === "quantity" && !pairedSegments.has(segment),
+  )
+  return segments.flatMap((segment, index): Entry | [] => {
     if (pairedSegments.has(segment)) return []
-    const { field, hasLabel, isCorrection, isQuestion } = segment
+    const { field, spans, hasLabel, isCorrection, isQuestion } = segment
+    const entry = { field, cell: decodeSegment(segment, page), hasLabel, isCorrection, isQuestion }
     const quantity = quantities.get(index)
-    return {
-      field,
-      cell: decodeSegment(segment, page),
-      quantity: quantity && decodeSegment(quantity, page),
-      hasLabel,
-      isCorrection,
-      isQuestion,
-    }
+    if (quantity) return { ...entry, quantity: decodeSegment(quantity, page) }
+    return field === "products" && !hasLooseQuantity
+      ? { ...entry, ...recoverQuantity(entry.cell, spans[0]) }
+      : entry
   })
 }
 

@@ -10,7 +10,7 @@ type Tokens = readonly TaggedToken[]
 const MIN_SIGNIFICANT_DIGIT_COUNT = 3
 const YEAR = /^20[2-4]\d$/
 /** The words before a slip's serial number, or before a number that a correction withdraws. */
-const VOID_NUMBER_PREFIX = /\b(?:n|nº|nro|folio|pedido|orden|no(?: es| era| el)?|vez del?)$/
+const VOID_NUMBER_PREFIX = /\b(?:n|nº|nro|folio|pedidos?|orden|no(?: es| era| el)?|vez del?)$/
 /** A message, or a row directly below a value, is dropped only when this certain to be filler. */
 const MIN_FILLER_PROBABILITY = 0.8
 
