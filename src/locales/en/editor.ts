@@ -153,7 +153,7 @@ export const editor = {
   duplicates: {
     groupCount_one: "{{count}} possible duplicate",
     groupCount_other: "{{count}} possible duplicates",
-    compare: "Compare",
+    compare: "View",
     title: "Possible duplicate",
     position: "{{number}} of {{total}}",
     reasons: { phone: "Same phone", nameAndAddress: "Nearly the same name and address" },
