@@ -13,7 +13,7 @@ export async function createPopulatedSeller(server: TestServer) {
   await seller.api.post("/purchases").send({ receipt: "store-receipt" }).expect(200)
 
   const scanId = await uploadScan(seller)
-  const { tableId } = await createSavedTable(seller, { sourceJobId: scanId })
+  const { tableId, versionId } = await createSavedTable(seller, { sourceJobId: scanId })
   const form = await publishForm(seller)
   await submitAnswers(server, form)
   const { submissions } = await getSubmissionPage(seller, form)
@@ -21,6 +21,7 @@ export async function createPopulatedSeller(server: TestServer) {
   const resourceIds = {
     scans: scanId,
     tables: tableId,
+    tableVersions: versionId,
     forms: form.id,
     submissions: submissions[0].id,
   }

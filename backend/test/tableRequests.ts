@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import type { Row } from "../src/domain/tables.ts"
+import type { VersionContent } from "../src/domain/tableVersions.ts"
 import type { SaveTableBody } from "../src/schemas/tables.schemas.ts"
 import type { Seller } from "./testServer.ts"
 
@@ -40,4 +41,12 @@ export async function createSavedTable(seller: Seller, overrides?: Partial<SaveT
   const body = createSaveTableBody(overrides)
   await putTable(seller, tableId, body).expect(200)
   return { tableId, path: `/tables/${tableId}`, body, versionId: body.versionId }
+}
+
+export async function getVersionContents(
+  { api }: Seller,
+  versionIds: string[],
+): Promise<VersionContent[]> {
+  const query = { versionIds: versionIds.join(",") }
+  return (await api.get("/table-versions").query(query).expect(200)).body.contents
 }

@@ -1,4 +1,4 @@
-import type { Locator } from "@playwright/test"
+import type { Locator, Page } from "@playwright/test"
 
 export const IDLE_DURATION_MS = 800
 
@@ -22,4 +22,19 @@ export function getMedians(runs: Record<string, number>[]): Record<string, numbe
   return Object.fromEntries(
     Object.keys(runs[0]).map((key) => [key, getMedian(runs.map((run) => run[key]))]),
   )
+}
+
+/** Reloads the launched app optimized: React's development checks would dominate every timing. */
+export async function loadProductionBundle(page: Page): Promise<void> {
+  // The development server's optimized bundle does not include the style sheet.
+  const styleSheets = await page
+    .locator("style[data-expo-css-hmr]")
+    .evaluateAll((styles) => styles.map((style) => style.outerHTML))
+  await page.addInitScript((html) => {
+    addEventListener("DOMContentLoaded", () => document.head.insertAdjacentHTML("beforeend", html))
+  }, styleSheets.join(""))
+  await page.route(/\.bundle\?/, (route) =>
+    route.continue({ url: route.request().url().replace("dev=true", "dev=false") }),
+  )
+  await page.reload({ timeout: 0 })
 }

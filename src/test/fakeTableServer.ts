@@ -2,6 +2,7 @@ import type { Table } from "@domain/tables"
 import {
   addVersion,
   describeVersion,
+  getVersionIds,
   removeVersions,
   type TableVersion,
   type VersionHistory,
@@ -42,11 +43,13 @@ export class FakeTableServer implements TableApi {
     }
   }
 
-  async getTable(tableId: string, { versionId }: { versionId: string }) {
-    const content = this.contentsByVersionId.get(versionId)
-    const isStored = this.getVersions(tableId).some((version) => version.versionId === versionId)
-    if (!content || !isStored) throw new ApiError("not_found")
-    return content
+  async getContents(versions: TableVersion[]) {
+    return Array.from(this.contentsByVersionId, ([versionId, table]) => ({ versionId, table }))
+      .filter(({ versionId }) => getVersionIds(versions).includes(versionId))
+      .filter(({ versionId, table }) =>
+        getVersionIds(this.getVersions(table.id)).includes(versionId),
+      )
+      .slice(0, PAGE_SIZE)
   }
 
   async putTable(table: Table, versionId: string, replacedVersionIds: string[]) {

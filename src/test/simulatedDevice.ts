@@ -110,7 +110,7 @@ export class SimulatedDevice {
     const { server } = this
     return {
       listChanges: (...input) => this.sendRequest(() => server.listChanges(...input)),
-      getTable: (...input) => this.sendRequest(() => server.getTable(...input)),
+      getContents: (...input) => this.sendRequest(() => server.getContents(...input)),
       putTable: (...input) => this.sendRequest(() => server.putTable(...input)),
       deleteVersions: (...input) => this.sendRequest(() => server.deleteVersions(...input)),
     }

@@ -1,15 +1,19 @@
 import type { IdParams } from "../schemas/common.schemas.ts"
 import type {
   DeleteTableQuery,
-  GetTableQuery,
   ListTablesQuery,
   SaveTableBody,
+  VersionContentsQuery,
 } from "../schemas/tables.schemas.ts"
-import { listTableChanges, loadTable } from "../services/tables/tableQueries.ts"
+import {
+  listTableChanges,
+  loadCurrentTable,
+  loadVersionContents,
+} from "../services/tables/tableQueries.ts"
 import { deleteTableVersions, saveTableVersion } from "../services/tables/tableWrites.ts"
 import type { AuthenticatedContext } from "./context.ts"
 
-type TableContext<Input> = AuthenticatedContext<{ params: IdParams } & Input>
+type TableContext<Input = unknown> = AuthenticatedContext<{ params: IdParams } & Input>
 
 export function listTables({
   dependencies,
@@ -19,13 +23,16 @@ export function listTables({
   return listTableChanges(dependencies.database, user, query.cursor)
 }
 
-export function getTable({
+export function getTable({ dependencies, user, params }: TableContext) {
+  return loadCurrentTable(dependencies.database, { userId: user.id, tableId: params.id })
+}
+
+export async function getTableVersions({
   dependencies,
   user,
-  params,
   query,
-}: TableContext<{ query: GetTableQuery }>) {
-  return loadTable(dependencies.database, { userId: user.id, tableId: params.id }, query.versionId)
+}: AuthenticatedContext<{ query: VersionContentsQuery }>) {
+  return { contents: await loadVersionContents(dependencies.database, user.id, query.versionIds) }
 }
 
 export function saveTable({

@@ -10,6 +10,7 @@ export const MAX_TABLE_COLUMNS = 50
 export const MAX_CELL_LENGTH = 2_000
 export const MAX_TABLE_BYTES = 10 * MEGABYTE
 export const MAX_TABLE_VERSIONS = 10
+export const MAX_VERSIONS_PER_DOWNLOAD = 25
 export const MAX_REMOVED_VERSION_IDS = 100
 
 export const MAX_FORM_FIELDS = 50

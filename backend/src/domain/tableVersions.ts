@@ -13,6 +13,11 @@ export interface TableVersion {
   updatedAt: string
 }
 
+export interface VersionContent {
+  versionId: string
+  table: Table
+}
+
 export interface VersionHistory {
   /** The current version, then those that lost a conflict. Empty for a deleted table. */
   versions: TableVersion[]

@@ -6,6 +6,7 @@ import {
   createSavedTable,
   createSaveTableBody,
   createTableRows,
+  getVersionContents,
   putTable,
 } from "../../test/tableRequests.ts"
 import { setUpTestServer, type Seller } from "../../test/testServer.ts"
@@ -74,6 +75,14 @@ describe("the size limits", () => {
     const seller = await server.createSeller()
     await putTable(seller, randomUUID(), createOverrides(0)).expect(200)
     expectError(await putTable(seller, randomUUID(), createOverrides(1)), 400, "invalid_request")
+  })
+
+  it("end a download with the version that passes 10 MB", async () => {
+    const seller = await server.createSeller()
+    const rows = createRowsOfLength(3000, MAX_CELL_LENGTH)
+    const savedTables = await runInParallel(3, () => createSavedTable(seller, { rows }))
+    const versionIds = savedTables.map(({ versionId }) => versionId)
+    expect((await getVersionContents(seller, versionIds)).length).toBe(2)
   })
 
   it("refuse a table above 10 MB", async () => {

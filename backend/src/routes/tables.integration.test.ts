@@ -3,7 +3,12 @@ import { beforeEach, describe, expect, it } from "vitest"
 import { expectError } from "../../test/expectError.ts"
 import { runInParallel } from "../../test/runInParallel.ts"
 import { uploadScan } from "../../test/scanRequests.ts"
-import { createSavedTable, createTableRows, putTable } from "../../test/tableRequests.ts"
+import {
+  createSavedTable,
+  createTableRows,
+  getVersionContents,
+  putTable,
+} from "../../test/tableRequests.ts"
 import { setUpTestServer, type Seller } from "../../test/testServer.ts"
 import type { CellDetails, Row } from "../domain/tables.ts"
 import type { TableChanges } from "../schemas/tables.schemas.ts"
@@ -58,7 +63,7 @@ describe("PUT /tables/:id", () => {
     const { tableId, path, versionId } = await createSavedTable(seller)
     await putTable(seller, tableId, { title: "Edited", replacedVersionIds: [versionId] })
     expect((await seller.api.get(path)).body.title).toBe("Edited")
-    expectError(await seller.api.get(path).query({ versionId }), 404, "not_found")
+    expect(await getVersionContents(seller, [versionId])).toEqual([])
   })
 
   it("serves the version that lost a conflict", async () => {
@@ -70,7 +75,9 @@ describe("PUT /tables/:id", () => {
       updatedAt: "2020-01-01T00:00:00Z",
     })
     expect((await seller.api.get(path)).body.title).toBe("Later")
-    expect((await seller.api.get(path).query({ versionId })).body.title).toBe("Earlier")
+    expect(await getVersionContents(seller, [versionId])).toMatchObject([
+      { table: { title: "Earlier" } },
+    ])
   })
 
   it("stores one version for parallel replays of a save", async () => {
@@ -168,7 +175,7 @@ it("keeps a table from another account that uses its id", async () => {
   const { tableId, path, versionId } = await createSavedTable(seller, { title: "Mine" })
   const other = await server.createSeller()
   expect((await listChanges(0, other)).tables).toEqual([])
-  expectError(await other.api.get(path).query({ versionId }), 404, "not_found")
+  expect(await getVersionContents(other, [versionId])).toEqual([])
   await putTable(other, tableId, { replacedVersionIds: [versionId] })
   await other.api.delete(path)
   expect((await seller.api.get(path)).body.title).toBe("Mine")

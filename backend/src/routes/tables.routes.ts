@@ -1,14 +1,21 @@
-import { deleteTable, getTable, listTables, saveTable } from "../controllers/tables.controller.ts"
+import {
+  deleteTable,
+  getTable,
+  getTableVersions,
+  listTables,
+  saveTable,
+} from "../controllers/tables.controller.ts"
 import { MAX_TABLE_BYTES } from "../domain/limits.ts"
 import { idParamsSchema } from "../schemas/common.schemas.ts"
 import {
   deleteTableQuerySchema,
-  getTableQuerySchema,
   listTablesQuerySchema,
   saveTableBodySchema,
   tableChangesSchema,
   tableSchema,
   tableVersionsSchema,
+  versionContentsQuerySchema,
+  versionContentsSchema,
 } from "../schemas/tables.schemas.ts"
 import { defineRoute } from "./defineRoute.ts"
 
@@ -26,9 +33,8 @@ export const tableRoutes = [
     method: "get",
     path: "/tables/:id",
     operationId: "getTable",
-    summary: "Get the content of one version of a table",
+    summary: "Get a table's current version",
     params: idParamsSchema,
-    query: getTableQuerySchema,
     response: tableSchema,
     errors: ["not_found"],
     handler: getTable,
@@ -55,5 +61,14 @@ export const tableRoutes = [
     response: tableVersionsSchema,
     errors: ["not_found"],
     handler: deleteTable,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/table-versions",
+    operationId: "getTableVersions",
+    summary: "Get the content of versions, omitting unknown ones and those beyond the first 10 MB",
+    query: versionContentsQuerySchema,
+    response: versionContentsSchema,
+    handler: getTableVersions,
   }),
 ]

@@ -4,6 +4,7 @@ import {
   MAX_REMOVED_VERSION_IDS,
   MAX_TABLE_COLUMNS,
   MAX_TABLE_ROWS,
+  MAX_VERSIONS_PER_DOWNLOAD,
 } from "../domain/limits.ts"
 import { COLUMN_KINDS, COLUMN_ROLES, FLAG_REASONS, TABLE_SOURCES } from "../domain/tables.ts"
 import { dateTimeSchema, idSchema } from "./common.schemas.ts"
@@ -121,15 +122,25 @@ export const tableChangesSchema = z
 
 export const listTablesQuerySchema = z.object({ cursor: z.coerce.number().int().min(0).default(0) })
 
-export const getTableQuerySchema = z.object({
-  versionId: idSchema.optional().meta({ description: "Defaults to the current version." }),
-})
-
-export const deleteTableQuerySchema = z.object({
-  versionIds: z
+function createIdListSchema(maxLength: number) {
+  return z
     .string()
     .transform((list) => list.split(","))
-    .pipe(z.array(idSchema).max(MAX_REMOVED_VERSION_IDS))
+    .pipe(z.array(idSchema).max(maxLength))
+}
+
+export const versionContentsQuerySchema = z.object({
+  versionIds: createIdListSchema(MAX_VERSIONS_PER_DOWNLOAD).meta({
+    description: "Comma-separated.",
+  }),
+})
+
+export const versionContentsSchema = z
+  .object({ contents: z.array(z.object({ versionId: idSchema, table: tableSchema })) })
+  .meta({ id: "VersionContents" })
+
+export const deleteTableQuerySchema = z.object({
+  versionIds: createIdListSchema(MAX_REMOVED_VERSION_IDS)
     .optional()
     .meta({ description: "Comma-separated. Defaults to every version." }),
 })
@@ -138,5 +149,5 @@ export type SaveTableBody = z.infer<typeof saveTableBodySchema>
 export type TableVersions = z.infer<typeof tableVersionsSchema>
 export type TableChanges = z.infer<typeof tableChangesSchema>
 export type ListTablesQuery = z.infer<typeof listTablesQuerySchema>
-export type GetTableQuery = z.infer<typeof getTableQuerySchema>
+export type VersionContentsQuery = z.infer<typeof versionContentsQuerySchema>
 export type DeleteTableQuery = z.infer<typeof deleteTableQuerySchema>

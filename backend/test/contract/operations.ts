@@ -57,6 +57,7 @@ export const operations = Object.entries(paths).flatMap(([path, definitions]) =>
 
 /** Fills each parameter of `path` with the owner's id for the collection that precedes it. */
 export function resolvePath(path: string, { resourceIds }: PopulatedSeller): string {
+  if (path === "/table-versions") return `${path}?versionIds=${resourceIds.tableVersions}`
   const values: Record<string, string> = { ...resourceIds, images: "0" }
   return path.replace(
     /(\w+)\/\{\w+\}/g,

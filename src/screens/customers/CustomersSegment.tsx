@@ -4,7 +4,7 @@ import { Button } from "@/components/Button"
 import { CardSlice } from "@/components/Card"
 import { countByDistrict, searchCustomers, type Customer } from "@/lib/customers/customerIndex"
 import { createCustomerList } from "@/lib/customers/customerList"
-import { EMPTY_FILTER, HistoryFilters, type Filter } from "@/screens/history/HistoryFilters"
+import { EMPTY_FILTER, HistoryFilters } from "@/screens/history/HistoryFilters"
 import { HistoryList } from "@/screens/history/HistoryList"
 import { HistoryPlaceholder } from "@/screens/history/HistoryPlaceholder"
 import { exportTable } from "@/services/exportTable"
@@ -19,7 +19,7 @@ const NO_CUSTOMERS: Customer[] = []
 export function CustomersSegment({ segmentControl }: { segmentControl: ReactNode }) {
   const { t } = useTranslation()
   const customers = useCustomers() ?? NO_CUSTOMERS
-  const [filter, setFilter] = useState<Filter<string>>(EMPTY_FILTER)
+  const [filter, setFilter] = useState(EMPTY_FILTER)
   const { query, category: district } = filter
   const matches = useMemo(
     () => searchCustomers(customers, query, district),

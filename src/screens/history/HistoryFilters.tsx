@@ -1,27 +1,45 @@
+import { memo, type Dispatch, type SetStateAction } from "react"
 import { View } from "react-native"
 import { Chip, ChipRow } from "@/components/Chip"
 import { SearchField } from "@/components/SearchField"
 
-export interface Filter<Category> {
+export interface Filter {
   query: string
-  category?: Category
+  /** A table source or a district. */
+  category?: string
 }
 
-export const EMPTY_FILTER = { query: "" }
+export const EMPTY_FILTER: Filter = { query: "" }
 
-interface HistoryFiltersProps<Category> {
-  placeholder: string
-  chips: { label: string; category?: Category }[]
-  filter: Filter<Category>
-  onChange: (filter: Filter<Category>) => void
+interface CategoryOption {
+  label: string
+  category?: string
 }
 
-export function HistoryFilters<Category extends string>({
-  placeholder,
-  chips,
-  filter,
+interface CategoryChipProps extends CategoryOption {
+  isSelected: boolean
+  onChange: Dispatch<SetStateAction<Filter>>
+}
+
+const CategoryChip = memo(function CategoryChip({
+  label,
+  category,
+  isSelected,
   onChange,
-}: HistoryFiltersProps<Category>) {
+}: CategoryChipProps) {
+  const toggleCategory = () =>
+    onChange(({ query }) => (isSelected ? { query } : { query, category }))
+  return <Chip label={label} isSelected={isSelected} onPress={toggleCategory} />
+})
+
+interface HistoryFiltersProps {
+  placeholder: string
+  chips: CategoryOption[]
+  filter: Filter
+  onChange: Dispatch<SetStateAction<Filter>>
+}
+
+export function HistoryFilters({ placeholder, chips, filter, onChange }: HistoryFiltersProps) {
   return (
     <View className="gap-2">
       <SearchField
@@ -31,17 +49,14 @@ export function HistoryFilters<Category extends string>({
         className="px-4"
       />
       <ChipRow>
-        {chips.map(({ label, category }) => {
-          const isSelected = category === filter.category
-          return (
-            <Chip
-              key={category ?? ""}
-              label={label}
-              isSelected={isSelected}
-              onPress={() => onChange({ ...filter, category: isSelected ? undefined : category })}
-            />
-          )
-        })}
+        {chips.map((chip) => (
+          <CategoryChip
+            key={chip.category ?? ""}
+            {...chip}
+            isSelected={chip.category === filter.category}
+            onChange={onChange}
+          />
+        ))}
       </ChipRow>
     </View>
   )

@@ -1,4 +1,4 @@
-import { TABLE_SOURCES, type TableSource } from "@domain/tables"
+import { TABLE_SOURCES } from "@domain/tables"
 import type { ListRenderItemInfo } from "@shopify/flash-list"
 import { useMemo, useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -6,7 +6,7 @@ import { CardSlice } from "@/components/Card"
 import { Text } from "@/components/Text"
 import { useTableSummaries, type TableSummary } from "@/store/tableStore"
 import { DeleteTableDialog } from "./DeleteTableDialog"
-import { EMPTY_FILTER, HistoryFilters, type Filter } from "./HistoryFilters"
+import { EMPTY_FILTER, HistoryFilters } from "./HistoryFilters"
 import { createHistoryItems, filterSummaries, type HistoryItem } from "./historyItems"
 import { HistoryList } from "./HistoryList"
 import { HistoryPlaceholder } from "./HistoryPlaceholder"
@@ -17,7 +17,7 @@ import { useTableIndex } from "./useTableIndex"
 export function TablesSegment({ segmentControl }: { segmentControl: ReactNode }) {
   const { t } = useTranslation()
   const summaries = useTableSummaries()
-  const [filter, setFilter] = useState<Filter<TableSource>>(EMPTY_FILTER)
+  const [filter, setFilter] = useState(EMPTY_FILTER)
   const [menuTarget, setMenuTarget] = useState<TableSummary>()
   const [deletionTarget, setDeletionTarget] = useState<TableSummary>()
   const isSearching = filter.query !== ""

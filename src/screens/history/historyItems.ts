@@ -1,4 +1,3 @@
-import type { TableSource } from "@domain/tables"
 import { startOfDay } from "date-fns/startOfDay"
 import { startOfMonth } from "date-fns/startOfMonth"
 import { subDays } from "date-fns/subDays"
@@ -15,7 +14,7 @@ export type HistoryItem =
 /** Keeps the tables of the filter's source whose title, or one of whose rows, matches its query. */
 export function filterSummaries(
   summaries: TableSummary[],
-  { query, category }: Filter<TableSource>,
+  { query, category }: Filter,
   indexedTables: IndexedTable[] = [],
 ): TableSummary[] {
   const isMatch = createQueryMatcher(query)

@@ -167,7 +167,7 @@ function expectConvergence(server: FakeTableServer, device: SimulatedDevice) {
 }
 
 it(
-  "converges on two devices and loses no save, whatever the sequence of actions and faults",
+  "converges on two devices and neither loses nor revives a save, whatever the sequence of actions and faults",
   async () => {
     const steps = fc.array(fc.tuple(fc.nat(1), step), { maxLength: 80, size: "max" })
     const property = fc.asyncProperty(
@@ -191,7 +191,7 @@ it(
         const storedTitles = await Promise.all(
           devices.flatMap((device) => TABLE_IDS.map((id) => device.loadTitles(id))),
         )
-        expect(storedTitles.flat()).toEqual(expect.arrayContaining([...ledger.expectedTitles]))
+        expect(new Set(storedTitles.flat())).toEqual(ledger.expectedTitles)
       },
     )
     await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT })

@@ -68,9 +68,9 @@ describe("queue", () => {
 
   it("downloads only the versions that the device lacks", async () => {
     await phone.saveTitle("new", "new")
-    const getTable = jest.spyOn(server, "getTable")
+    const getContents = jest.spyOn(server, "getContents")
     await synchronizeInOrder(phone, tablet, phone, tablet)
-    expect(getTable.mock.calls.map(([tableId]) => tableId)).toEqual(["new"])
+    expect(getContents.mock.calls.flat(2)).toMatchObject([{ title: "new" }])
   })
 })
 

@@ -1,4 +1,6 @@
+import { MAX_VERSIONS_PER_DOWNLOAD } from "@domain/limits"
 import type { Table } from "@domain/tables"
+import type { TableVersion, VersionContent } from "@domain/tableVersions"
 import pLimit from "p-limit"
 import { ApiError, type ApiErrorCode } from "../apiError"
 import {
@@ -12,7 +14,6 @@ import {
 } from "./manifest"
 import type { TableRepository } from "./tableRepository"
 
-const DOWNLOAD_CONCURRENCY = 8
 const HTTP_CONTENT_TOO_LARGE = 413
 
 const REFUSALS_BY_CODE: Partial<Record<ApiErrorCode, Refusal>> = {
@@ -32,7 +33,8 @@ export interface ChangePage {
 /** Each method rejects with an `ApiError`. */
 export interface TableApi {
   listChanges(cursor: number): Promise<ChangePage>
-  getTable(tableId: string, version: { versionId: string; rowCount: number }): Promise<Table>
+  /** Omits the versions that no longer exist or do not fit in one reply. */
+  getContents(versions: TableVersion[]): Promise<VersionContent[]>
   putTable(table: Table, versionId: string, replacedVersionIds: string[]): Promise<RemoteTable>
   deleteVersions(tableId: string, versionIds: string[]): Promise<RemoteTable>
 }
@@ -127,17 +129,16 @@ export class SyncEngine {
   }
 
   private async downloadMissingContent(tables: RemoteTable[]): Promise<void> {
-    const limit = pLimit(DOWNLOAD_CONCURRENCY)
-    const downloads = tables.flatMap(({ id, versions }) =>
-      versions
-        .filter(({ versionId }) => !this.repository.hasContent(id, versionId))
-        .map((version) =>
-          limit(async () =>
-            this.repository.addContent(await this.api.getTable(id, version), version.versionId),
-          ),
-        ),
+    const missingVersions = tables.flatMap(({ id, versions }) =>
+      versions.filter(({ versionId }) => !this.repository.hasContent(id, versionId)),
     )
-    await Promise.all(downloads).finally(limit.clearQueue)
+    if (missingVersions.length === 0) return
+    const contents = await this.api.getContents(missingVersions.slice(0, MAX_VERSIONS_PER_DOWNLOAD))
+    // The next attempt reads the change that removed them.
+    if (contents.length === 0)
+      throw new ApiError("not_found", "The listed versions were since removed.")
+    for (const { table, versionId } of contents) await this.repository.addContent(table, versionId)
+    return this.downloadMissingContent(tables)
   }
 
   /** Retries one save, since the plan may have room for only one. */

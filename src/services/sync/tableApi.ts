@@ -1,3 +1,4 @@
+import { getVersionIds } from "@domain/tableVersions"
 import { apiClient, REQUEST_TIMEOUT_MS, type ApiSchemas } from "../apiClient"
 import type { TableApi } from "./syncEngine"
 
@@ -15,9 +16,12 @@ export function createTableApi(signal: AbortSignal): TableApi {
       const config = { params: { cursor }, signal }
       return (await apiClient.get<ApiSchemas["TableChanges"]>("/tables", config)).data
     },
-    async getTable(tableId, { versionId, rowCount }) {
-      const config = { params: { versionId }, signal, timeout: getTransferTimeout(rowCount) }
-      return (await apiClient.get<ApiSchemas["Table"]>(`/tables/${tableId}`, config)).data
+    async getContents(versions) {
+      const params = { versionIds: getVersionIds(versions).join(",") }
+      const timeout = getTransferTimeout(versions.reduce((sum, { rowCount }) => sum + rowCount, 0))
+      const config = { params, signal, timeout }
+      const { data } = await apiClient.get<ApiSchemas["VersionContents"]>("/table-versions", config)
+      return data.contents
     },
     async putTable({ id, baseVersionIds, ...content }, versionId, replacedVersionIds) {
       const body: ApiSchemas["SaveTableRequest"] = { ...content, versionId, replacedVersionIds }

@@ -1,10 +1,11 @@
-import { and, eq, gt, isNull } from "drizzle-orm"
+import { and, eq, gt, inArray, isNull, lt, sql } from "drizzle-orm"
 import type { Executor } from "../../db/database.ts"
 import { tableContents, tables } from "../../db/schema/tables.ts"
 import type { UserRecord } from "../../db/schema/users.ts"
+import { MAX_TABLE_BYTES } from "../../domain/limits.ts"
 import { getRemainingCount, PLAN_LIMITS } from "../../domain/plans.ts"
 import type { Table } from "../../domain/tables.ts"
-import type { VersionHistory } from "../../domain/tableVersions.ts"
+import type { VersionContent, VersionHistory } from "../../domain/tableVersions.ts"
 import { ApiError } from "../../lib/apiError.ts"
 import type { TableChanges } from "../../schemas/tables.schemas.ts"
 import { getEffectivePlan } from "../plans/effectivePlan.ts"
@@ -36,22 +37,36 @@ export async function findVersionHistory(
 }
 
 export function createTableNotFoundError({ tableId }: TableKey): ApiError {
-  return new ApiError("not_found", `Table ${tableId} or the requested version does not exist.`)
+  return new ApiError("not_found", `Table ${tableId} does not exist.`)
 }
 
-/** Loads the current version, or the one with `requestedVersionId`. */
-export async function loadTable(
+/** Omits unknown versions, and those after the one that takes the result past `MAX_TABLE_BYTES`. */
+export function loadVersionContents(
   executor: Executor,
-  key: TableKey,
-  requestedVersionId?: string,
-): Promise<Table> {
-  const versionId =
-    requestedVersionId ?? (await findVersionHistory(executor, key))?.versions.at(0)?.versionId
-  if (!versionId) throw createTableNotFoundError(key)
+  userId: string,
+  versionIds: string[],
+): Promise<VersionContent[]> {
+  const { versionId, content } = tableContents
+  const precedingBytes = sql<number>`coalesce(sum(octet_length(${content}::text))
+    over (rows between unbounded preceding and 1 preceding), 0)`.as("preceding_bytes")
+  const requested = executor
+    .select({ versionId, content, precedingBytes })
+    .from(tableContents)
+    .where(and(eq(tableContents.userId, userId), inArray(versionId, versionIds)))
+    .as("requested")
+  return executor
+    .select({ versionId: requested.versionId, table: requested.content })
+    .from(requested)
+    .where(lt(requested.precedingBytes, MAX_TABLE_BYTES))
+}
+
+export async function loadCurrentTable(executor: Executor, key: TableKey): Promise<Table> {
+  const current = (await findVersionHistory(executor, key))?.versions.at(0)
+  if (!current) throw createTableNotFoundError(key)
   const [record] = await executor
     .select({ content: tableContents.content })
     .from(tableContents)
-    .where(and(matchTableContents(key), eq(tableContents.versionId, versionId)))
+    .where(and(matchTableContents(key), eq(tableContents.versionId, current.versionId)))
   if (!record) throw createTableNotFoundError(key)
   return record.content
 }
