@@ -153,6 +153,12 @@ describe("surroundings", () => {
     )
   })
 
+  it("leaves out the holes of a spiral binding", async () => {
+    expect(await readDrawing(["", "", ...STOCK, ""].map((line) => `O     ${line}`))).toEqual(
+      STOCK_ROWS,
+    )
+  })
+
   it("keeps a table's own numbering", async () => {
     const rows = await readDrawing(STOCK.map((line, index) => `${index || "N"}    ${line}`))
     expect(rows).toEqual(STOCK_ROWS.map((row, index) => `${index || "N"}|${row}`))

@@ -30,6 +30,13 @@ export interface RulingPoint extends Point {
 /** A drawn or printed line in page coordinates, from left to right or from top to bottom. */
 export type Ruling = RulingPoint[]
 
+/** The boundary between two columns. */
+export interface Separator {
+  x: number
+  /** The pieces of the ruling that draws it. Empty when it is only white space. */
+  rulings: Box[]
+}
+
 export interface ByDirection<Value> {
   horizontal: Value
   vertical: Value

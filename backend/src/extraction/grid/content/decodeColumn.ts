@@ -3,11 +3,11 @@ import { decodeCell } from "../../decoding/decodeCell.ts"
 import type { DecodeOptions } from "../../decoding/readings.ts"
 import { getUnionBox } from "../../geometry.ts"
 import type { ExtractedCell, FieldKind, Page } from "../../types.ts"
-import { getCellText } from "../gridCells.ts"
 import type { GridCell } from "../types.ts"
 import { inferColumnKind } from "./columnKind.ts"
 import { createColumnProfile } from "./columnProfile.ts"
 import { COMMON_HEADER_WORDS } from "./header.ts"
+import { restoreSymbols } from "./restoreSymbols.ts"
 
 /** Only a cell whose characters are all this probable may suggest its text to other cells. */
 const MIN_CLEAR_PROBABILITY = 0.8
@@ -40,7 +40,7 @@ export function decodeHeader(cell: GridCell, page: Page): ExtractedCell {
 
 /** Decodes the cells below a header as one kind of value, each supported by the others. */
 export function decodeColumn(cells: GridCell[], page: Page): ExtractedCell[] {
-  const texts = cells.map(getCellText)
+  const texts = restoreSymbols(cells)
   const clearTexts = cells.map((cell, index) => (isClear(cell) ? texts[index] : ""))
   const kind = inferColumnKind(texts)
   const profile = createColumnProfile(texts)

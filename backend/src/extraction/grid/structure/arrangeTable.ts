@@ -4,6 +4,7 @@ import type { Fragment, FragmentRow, Layout } from "../types.ts"
 import { assignColumns } from "./assignColumns.ts"
 import { getFragmentBox, isNoiseRow } from "./fragments.ts"
 import { joinWrappedRows } from "./joinWrappedRows.ts"
+import { removeNonText } from "./nonText.ts"
 import { pruneSeparators } from "./pruneSeparators.ts"
 import { findSeparators } from "./separators.ts"
 import { removeSpreadsheetChrome } from "./spreadsheet.ts"
@@ -15,9 +16,10 @@ import { getRowCenter, groupTextRows } from "./textRows.ts"
 const MIN_WORD_WIDTH = 1.8
 const MAX_MARK_OFFSET = 0.6
 
-function findTextRows({ fragments, textHeight }: Layout): Fragment[][] {
+function findTextRows(layout: Layout): Fragment[][] {
+  const { textHeight } = layout
   const [marks, texts] = partition(
-    fragments,
+    removeNonText(layout),
     ({ line, box }) => line.text === "" && getWidth(box) < MIN_WORD_WIDTH * textHeight,
   )
   const allRows = groupTextRows(texts, textHeight)

@@ -3,9 +3,10 @@ import { getCenterX, getCenterY } from "../../geometry.ts"
 
 import { isNumericText } from "../content/valueTypes.ts"
 import { containsPosition, getGaps, getLength } from "../intervals.ts"
-import type { Fragment, FragmentRow, Interval } from "../types.ts"
+import type { Fragment, FragmentRow, Interval, Separator } from "../types.ts"
 import { countFilledCells, sliceFragment } from "./fragments.ts"
-import { hasColumnGap, isRuledAt, type Separator } from "./separators.ts"
+import { isRuledAt } from "./ruledSeparators.ts"
+import { hasColumnGap } from "./separators.ts"
 
 // Lengths are in text heights.
 /** Text may run this far into the next column and still belong to one cell. */

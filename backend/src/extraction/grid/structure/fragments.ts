@@ -1,9 +1,8 @@
 import { getCenterX, getUnionBox } from "../../geometry.ts"
-import { getMean } from "../../statistics.ts"
 import { sliceLineByX } from "../../textLine.ts"
 import type { Box, LineCharacter } from "../../types.ts"
-import { containsPosition, getLength } from "../intervals.ts"
-import type { Fragment, FragmentRow } from "../types.ts"
+import { containsPosition, getLength, mergeIntervals } from "../intervals.ts"
+import type { Fragment, FragmentRow, Interval } from "../types.ts"
 
 const MIN_CLEAR_PROBABILITY = 0.9
 
@@ -34,14 +33,6 @@ export function isWord({ line }: Fragment): boolean {
     line.characters.filter(({ probability }) => probability >= MIN_WORD_PROBABILITY).length >=
     MIN_WORD_LENGTH
   )
-}
-
-/** Whether a column is mostly unclear marks, such as the holes of a spiral binding. */
-export function holdsOnlyMarks(column: Fragment[]): boolean {
-  const probabilities = column.flatMap(({ line }) =>
-    line.characters.map(({ probability }) => probability),
-  )
-  return !column.some(isWord) && getMean(probabilities) < MIN_CLEAR_PROBABILITY
 }
 
 export function countFilledCells(row: FragmentRow): number {
@@ -85,4 +76,11 @@ export function sliceFragment(fragment: Fragment, start: number, end: number): F
     slice.text === "" ||
     !slice.characters.every((character) => character.text === " " || isClearAndOnInk(character))
   return [{ ...fragment, line: { ...slice, box: pageBox }, words, box, needsReading }]
+}
+
+export function getRowWords(row: Fragment[]): Interval[] {
+  return mergeIntervals(
+    row.flatMap((fragment) => fragment.words),
+    0,
+  )
 }

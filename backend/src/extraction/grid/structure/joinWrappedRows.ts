@@ -1,4 +1,5 @@
-import { findNumericColumns, isNumericText } from "../content/valueTypes.ts"
+import { takeWhile } from "es-toolkit"
+import { findNumericColumns, getMatchShare, isNumericText } from "../content/valueTypes.ts"
 import type { FragmentRow, Layout } from "../types.ts"
 import { countFilledCells, getFragmentText, joinRows } from "./fragments.ts"
 import { classifyLines, MAX_LINE_DISTANCE } from "./lineKinds.ts"
@@ -8,6 +9,8 @@ import { getRowCenter } from "./textRows.ts"
 // Distances are in text heights.
 const MAX_STAGGER = 0.75
 const MAX_STRADDLING_DISTANCE = 2
+
+const MIN_LABEL_SHARE = 0.7
 
 function areDisjoint(first: FragmentRow, second: FragmentRow): boolean {
   return first.every((cell, index) => cell.length === 0 || second[index].length === 0)
@@ -40,23 +43,22 @@ function joinRowsWhere(rows: FragmentRow[], shouldJoin: (index: number) => boole
   return joined
 }
 
-/** Counts the leading rows that have words, and no number, above several numeric columns. */
+function isLabel(text: string): boolean {
+  return /\p{L}{2}|^\(/u.test(text) && !isNumericText(text)
+}
+
+/** Counts the leading rows that have words above several numeric columns. */
 function countHeaderLines(rows: FragmentRow[], boundaries: RowBoundary[]): number {
-  const texts = rows.map((row) => row.map(getFragmentText))
-  const isNumeric = findNumericColumns(texts.slice(2))
-  const isLabel = (text: string) => /\p{L}{2}|^\(/u.test(text)
-  const end = boundaries.findIndex(({ isDrawn, distance }, index) => {
-    const labels = texts[index + 1].filter((text, column) => text !== "" && isNumeric[column])
-    return (
-      isDrawn ||
-      countFilledCells(rows[0]) < 2 ||
-      distance > MAX_LINE_DISTANCE ||
-      labels.length < 2 ||
-      !labels.every(isLabel) ||
-      labels.every(isNumericText)
-    )
-  })
-  return Math.max(0, end) + 1
+  if (countFilledCells(rows[0]) === 1) return 1
+  const [, ...lowerRows] = rows.map((row) => row.map(getFragmentText))
+  const isNumeric = findNumericColumns(lowerRows.slice(1))
+  const continuesHeader = ({ isDrawn, distance }: RowBoundary, index: number) => {
+    const texts = lowerRows[index].filter((_, column) => isNumeric[column])
+    const hasLabels =
+      texts.filter(isLabel).length > 1 && getMatchShare(texts, isLabel) >= MIN_LABEL_SHARE
+    return hasLabels && !isDrawn && distance <= MAX_LINE_DISTANCE
+  }
+  return 1 + takeWhile(boundaries.map(continuesHeader), Boolean).length
 }
 
 function markUncertain(row: FragmentRow): FragmentRow {

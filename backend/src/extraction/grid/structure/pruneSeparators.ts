@@ -1,8 +1,7 @@
 import { minBy, range } from "es-toolkit"
 import { getMedian } from "../../statistics.ts"
-import type { Fragment, FragmentRow } from "../types.ts"
+import type { Fragment, FragmentRow, Separator } from "../types.ts"
 import { assignColumns } from "./assignColumns.ts"
-import type { Separator } from "./separators.ts"
 
 // Gaps are in text heights. Narrower ones may be spaces that line up by chance.
 const MIN_CERTAIN_GAP = 1.6

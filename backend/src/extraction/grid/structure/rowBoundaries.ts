@@ -4,13 +4,7 @@ import { getMean } from "../../statistics.ts"
 import { isNumericColumn, isNumericText } from "../content/valueTypes.ts"
 import { getLength } from "../intervals.ts"
 import type { Fragment, FragmentRow, Layout } from "../types.ts"
-import {
-  countFilledCells,
-  getFragmentBox,
-  getFragmentText,
-  hasSpanningText,
-  holdsOnlyMarks,
-} from "./fragments.ts"
+import { countFilledCells, getFragmentBox, getFragmentText, hasSpanningText } from "./fragments.ts"
 import { getRowCenter, groupTextRows } from "./textRows.ts"
 
 /** The evidence on whether a row of text continues the cells above it. */
@@ -153,17 +147,10 @@ function summarizeColumns(rows: FragmentRow[]): ColumnSummary[] {
 /** Element `index` describes the boundary between `rows[index]` and `rows[index + 1]`. */
 export function measureBoundaries(rows: FragmentRow[], layout: Layout): RowBoundary[] {
   const columns = summarizeColumns(rows)
-  const isBinding = unzip(rows).map(
-    (cells, index, { length }) =>
-      (index === 0 || index === length - 1) && holdsOnlyMarks(cells.flat()),
-  )
-  const ignoreBinding = (row: FragmentRow) =>
-    row.map((cell, index) => (isBinding[index] ? [] : cell))
-  const boundaries = windowed(rows, 2).map((pair) => {
-    const [upperRow, lowerRow] = pair.map(ignoreBinding)
+  const boundaries = windowed(rows, 2).map(([upperRow, lowerRow]) => {
     const pairs = pairLines(upperRow, lowerRow, columns, layout.textHeight)
     return {
-      ...measureGeometry(pair[0], pair[1], pairs, layout),
+      ...measureGeometry(upperRow, lowerRow, pairs, layout),
       ...measureWording(upperRow, lowerRow, pairs),
     }
   })

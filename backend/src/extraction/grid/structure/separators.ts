@@ -1,23 +1,15 @@
 import { range, sumBy } from "es-toolkit"
 import { getCenterX } from "../../geometry.ts"
-import { clamp, getMedian } from "../../statistics.ts"
-import type { Box } from "../../types.ts"
+import { clamp } from "../../statistics.ts"
 import { containsPosition, getGaps, getLength, mergeIntervals } from "../intervals.ts"
-import type { Fragment, Interval, Layout } from "../types.ts"
-import { getRowCenter } from "./textRows.ts"
-
-/** The boundary between two columns. */
-export interface Separator {
-  x: number
-  /** The pieces of the ruling that draws it. Empty when it is only white space. */
-  rulings: Box[]
-}
+import type { Fragment, Interval, Layout, Separator } from "../types.ts"
+import { getRowWords } from "./fragments.ts"
+import { findRuledSeparators } from "./ruledSeparators.ts"
 
 // Lengths are in text heights.
 const BIN_WIDTH = 0.1
 const WORD_GAP = 0.5
 const COLUMN_GAP = 1.1
-const RULING_TOLERANCE = 0.3
 
 // A gap of at least `COLUMN_GAP` gives one vote for a separator within it.
 const WORD_GAP_VOTE = -0.02
@@ -27,8 +19,6 @@ const PROSE_CROSSING_VOTE = -0.4
 const MIN_WIDE_GAP_VOTE = 0.5
 const MIN_VOTES = 0.8
 
-const MIN_RULED_ROW_SHARE = 0.5
-const MAX_CROSSED_ROW_SHARE = 0.5
 /** Beside ruled separators, an unruled one needs votes from this share of the rows. */
 const MIN_UNRULED_VOTE_SHARE = 0.7
 
@@ -36,42 +26,8 @@ interface Vote extends Interval {
   weight: number
 }
 
-function getRowWords(row: Fragment[]): Interval[] {
-  return mergeIntervals(
-    row.flatMap((fragment) => fragment.words),
-    0,
-  )
-}
-
 export function hasColumnGap(row: Fragment[], textHeight: number): boolean {
   return getGaps(getRowWords(row)).some((gap) => getLength(gap) >= COLUMN_GAP * textHeight)
-}
-
-export function isRuledAt({ rulings }: Separator, y: number): boolean {
-  return rulings.some((ruling) => ruling.top <= y && y <= ruling.bottom)
-}
-
-function findRuledSeparators(rows: Fragment[][], { rulings, textHeight }: Layout): Separator[] {
-  const rowProfiles = rows.map((row) => ({ y: getRowCenter(row), words: getRowWords(row) }))
-  const tableRowCount = rows.filter((row) => row.length > 1).length
-  return mergeIntervals(rulings.vertical, RULING_TOLERANCE * textHeight)
-    .map(({ left, right }) =>
-      rulings.vertical.filter((ruling) => ruling.left >= left && ruling.left <= right),
-    )
-    .map((pieces) => ({ x: getMedian(pieces.map((piece) => piece.left)), rulings: pieces }))
-    .filter((separator) => {
-      const ruledRows = rowProfiles.filter(({ y }) => isRuledAt(separator, y))
-      const crossedRows = ruledRows.filter(({ words }) =>
-        words.some((word) => containsPosition(word, separator.x)),
-      )
-      return (
-        ruledRows.some(
-          ({ words }) => words[0].left < separator.x && separator.x < words[words.length - 1].left,
-        ) &&
-        ruledRows.length >= Math.max(2, MIN_RULED_ROW_SHARE * tableRowCount) &&
-        crossedRows.length <= MAX_CROSSED_ROW_SHARE * ruledRows.length
-      )
-    })
 }
 
 function getRowVotes(row: Fragment[], textHeight: number): Vote[] {
