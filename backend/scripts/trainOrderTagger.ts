@@ -27,7 +27,7 @@ const MIN_STORED_WEIGHT = 2
 const REPORT_INTERVAL = 5000
 
 const { values: options } = parseArgs({
-  options: { data: { type: "string" }, count: { type: "string", default: "60000" } },
+  options: { data: { type: "string" }, count: { type: "string", default: "40000" } },
 })
 const exampleCount = Number(options.count)
 if (!options.data || !Number.isInteger(exampleCount)) {

@@ -29,6 +29,23 @@ const CONFUSION_GROUPS = [
   ":.;i",
   "-.",
 ]
+/** What the language model turns an illegible number into. */
+const SHORT_WORDS = [
+  "",
+  "",
+  "a",
+  "s",
+  "y",
+  "el",
+  "la",
+  "le",
+  "te",
+  "no",
+  "los",
+  "son",
+  "sur",
+  "rio",
+]
 const LETTERS = [..."aaeeiioouulnrstcdmpbgvfhjyz"]
 /** The share of words that are swapped for arbitrary ones, to stand for wording the lists lack. */
 const UNSEEN_WORD_RATES: Partial<Record<Part["role"], number>> = {
@@ -41,7 +58,8 @@ const UNSEEN_NAME_RATE = 0.04
 
 function misreadCharacter(character: string, random: Random): string {
   const error = random.float(0, 1)
-  if (error < 0.2 || character === " ") return character === " " && error > 0.5 ? character : ""
+  if (character === " ") return random.pick(["", "", "", " ", " ", ".", ",", ". "])
+  if (error < 0.2) return ""
   if (error < 0.28) return `${character} `
   if (error < 0.34) return character + random.pick([...LETTERS, ".", "."])
   if (error < 0.46)
@@ -56,10 +74,15 @@ function misreadCharacter(character: string, random: Random): string {
 /** Imitates recognition errors in about `errorRate` of the characters, and more in punctuation. */
 export function misreadText(text: string, errorRate: number, random: Random): string {
   if (errorRate === 0) return text
-  return text.replace(/[^\t]/g, (character) => {
-    if (/[,.:#]/.test(character) && random.boolean(2 * errorRate)) return random.pick(["", "."])
-    return random.boolean(errorRate) ? misreadCharacter(character, random) : character
-  })
+  const readAsWord = (digits: string) =>
+    random.boolean(errorRate) ? random.pick(SHORT_WORDS) : digits
+  return text
+    .replace(/(?<![\d -]{3})\b\d{1,4}\b(?![ -]?\d)/g, readAsWord)
+    .replace(/[^\t]/g, (character) => {
+      if (/[,.:#]/.test(character) && random.boolean(2 * errorRate))
+        return random.pick(["", ".", " "])
+      return random.boolean(errorRate) ? misreadCharacter(character, random) : character
+    })
 }
 
 export function substituteUnseenWords({ text, role }: Part, context: OrderContext): string {

@@ -1,17 +1,24 @@
 import { flagCell } from "../../cell.ts"
 import { decodeCell } from "../../decoding/decodeCell.ts"
-import type { ExtractedCell, Page } from "../../types.ts"
+import type { ExtractedCell, Page, TextLine } from "../../types.ts"
 import { isAtLeast } from "../boundaries.ts"
 import type { Entry, Order, Segment } from "../types.ts"
 import { normalizeQuantity, recoverQuantity } from "./quantities.ts"
 
 const MIN_ASSIGNMENT_CONFIDENCE = 0.8
+const MIN_DOT_PROBABILITY = 0.4
+
+function hasClearDot({ characters }: TextLine): boolean {
+  return characters.some(
+    ({ text, probability }) => text === "." && probability > MIN_DOT_PROBABILITY,
+  )
+}
 
 function decodeValue({ spans, field }: Segment, page: Page | null): ExtractedCell {
   const cell = decodeCell(spans, field, page)
-  if (field === "quantity") return normalizeQuantity(cell)
+  if (field === "quantity") return normalizeQuantity(cell, spans[0])
   // A RUT keeps the thousands separators that it was written with.
-  const isDottedRut = field === "rut" && spans.some(({ text }) => /\d[.,] ?\d{3}/.test(text))
+  const isDottedRut = field === "rut" && spans.some(hasClearDot)
   return isDottedRut
     ? { ...cell, text: cell.text.replace(/^(\d+)(\d{3})(\d{3})-/, "$1.$2.$3-") }
     : cell
@@ -56,7 +63,7 @@ export function decodeEntries(segments: readonly Segment[], page: Page | null): 
     const entry = { field, cell: decodeSegment(segment, page), hasLabel, isCorrection, isQuestion }
     const quantity = quantities.get(index)
     if (quantity) return { ...entry, quantity: decodeSegment(quantity, page) }
-    return field === "products" && !hasLooseQuantity
+    return field === "products" && spans.length === 1 && !hasLooseQuantity
       ? { ...entry, ...recoverQuantity(entry.cell, spans[0]) }
       : entry
   })

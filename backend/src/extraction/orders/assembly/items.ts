@@ -104,8 +104,10 @@ export function resolveItems(order: Order): Record<"products" | "quantity", Extr
   const descriptions = items.map(({ cell, quantity }) =>
     quantity && items.length > 1 ? joinCells([quantity, cell], " ") : cell,
   )
+  const products = joinCells(descriptions, ", ")
+  const lacksQuantity = items.length > 1 && items.some(({ quantity }) => !quantity)
   return {
-    products: joinCells(descriptions, ", "),
+    products: lacksQuantity ? flagCell(products, "uncertainLayout") : products,
     quantity: getTotal(items, isPairable ? [] : looseQuantities),
   }
 }

@@ -27,8 +27,8 @@ const REPEAT_COSTS: Record<OrderField, number> = {
 }
 /** The gain of starting with the same field as the page's first order. */
 const LEADING_FIELD_GAIN = 1
-/** The cost of an order with fewer than two of `CORE_FIELDS`. */
-const FRAGMENT_COST = 3
+/** The cost of an order, by how many of `CORE_FIELDS` it has. */
+const INCOMPLETENESS_COSTS = [4.5, 4, 1.5, 0.75, 0]
 const CORE_FIELDS: readonly OrderField[] = ["name", "phone", "address", "products"]
 const MIN_ONE_LINE_FIELD_COUNT = 3
 /** Bounds the search, which keeps it linear. Adjacent items, notes or address parts count once. */
@@ -94,8 +94,8 @@ export function splitOrders(segments: readonly Segment[], source: TextSource): S
         groups[index][0].isCorrection || (source === "chat" && field === "products")
       if (seenFields.has(field) && !isExpectedRepeat) score -= REPEAT_COSTS[field]
       seenFields.add(field)
-      const isFragment = CORE_FIELDS.filter((coreField) => seenFields.has(coreField)).length < 2
-      const total = score - (isFragment ? FRAGMENT_COST : 0)
+      const coreFieldCount = CORE_FIELDS.filter((coreField) => seenFields.has(coreField)).length
+      const total = score - INCOMPLETENESS_COSTS[coreFieldCount]
       if (total >= best[index + 1].score) best[index + 1] = { score: total, start }
     }
   })

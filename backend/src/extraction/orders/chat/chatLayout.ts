@@ -1,13 +1,13 @@
-import { minBy, partition } from "es-toolkit"
+import { partition } from "es-toolkit"
 import { foldText } from "../../../domain/text.ts"
-import { getQuantile } from "../../statistics.ts"
+import { getMedian } from "../../statistics.ts"
 import type { Page, TextLine } from "../../types.ts"
-import { getContentLines, TITLE_BAR_BOTTOM } from "../layout/interfaceText.ts"
+import { getContentLines, hasStatusBar, TITLE_BAR_BOTTOM } from "../layout/interfaceText.ts"
 import { getRowText, getRuns, getTextHeight, groupRows, type TextRow } from "../layout/rows.ts"
 import type { TextRun } from "../types.ts"
 import { removeBankDetails } from "./bankDetails.ts"
 import { getBackgroundColor, getChroma, getColorDistance } from "./colors.ts"
-import { hasTimestamp, removeTimestamp } from "./timestamps.ts"
+import { hasTimestamp, removeTimestamps } from "./timestamps.ts"
 
 export interface ChatLayout {
   /** The contact's name or phone in the title bar. */
@@ -69,13 +69,11 @@ function splitTitleBar(page: Page) {
   )
   const presence = topLines.find(({ text }) => PRESENCE_TEXT.test(foldText(text)))
   const first = topLines.at(0)
-  const isTitle =
-    first &&
-    first !== presence &&
-    (presence ||
-      (first.box.left > MIN_INDENT * page.width &&
-        (lines.length < page.lines.length || !isColored(first, page))))
-  const title = isTitle ? first : undefined
+  const hasTitleBar = presence !== undefined || hasStatusBar(page)
+  const margin = Math.min(...lines.map(({ box }) => box.left))
+  const looksLikeTitle =
+    first && first.box.left > margin + getTextHeight(lines) && !isColored(first, page)
+  const title = first !== presence && (hasTitleBar || looksLikeTitle) ? first : undefined
   const bottom = (presence ?? title)?.box.bottom ?? -Infinity
   return {
     title,
@@ -84,23 +82,23 @@ function splitTitleBar(page: Page) {
   }
 }
 
+function getLeftMargin(rows: readonly TextRow[]): number {
+  return getMedian(rows.map(({ box }) => box.left))
+}
+
 /** Incoming messages are aligned at the left margin. */
 function splitSides(rows: readonly TextRow[], page: Page): TextRow[][] {
   const candidates = rows.filter(
     (row) => row.box.left < MAX_INCOMING_LEFT * page.width && !isOutgoingBubble(row, page),
   )
-  const margin = minBy(candidates, ({ box }) => box.left)?.box.left ?? -Infinity
-  const maxLeft = margin + MAX_INCOMING_INDENT * getTextHeight(rows)
+  const maxLeft = getLeftMargin(candidates) + MAX_INCOMING_INDENT * getTextHeight(rows)
   return partition(rows, (row) => row.box.left < maxLeft && !isOutgoingBubble(row, page))
 }
 
 /** A reply repeats the seller's message under "Tú", indented from the bubble's own text. */
 function removeQuotes(rows: readonly TextRow[]): TextRow[] {
   const tolerance = MAX_QUOTE_MISALIGNMENT * getTextHeight(rows)
-  const margin = getQuantile(
-    rows.map(({ box }) => box.left),
-    0,
-  )
+  const margin = getLeftMargin(rows)
   let quoteLeft = Infinity
   return rows.filter((row) => {
     const isAuthor = QUOTE_AUTHOR_TEXT.test(foldText(getRowText(row)))
@@ -123,9 +121,7 @@ export function detectChat(page: Page): ChatLayout | undefined {
   const composer = groupRows(body).find((row) => COMPOSER_TEXT.test(foldText(getRowText(row))))
   const lines = body.filter(({ box }) => box.bottom < (composer?.box.top ?? Infinity))
   const hasTimestamps = lines.filter(hasTimestamp).length > (hasPresence || composer ? 0 : 1)
-  const messageLines = hasTimestamps
-    ? lines.map(removeTimestamp).filter(({ text }) => text !== "")
-    : lines
+  const messageLines = hasTimestamps ? removeTimestamps(lines, page.raster) : lines
   const [incomingRows, otherRows] = splitSides(groupRows(messageLines), page)
   const outgoingRows = otherRows.filter((row) => isOutgoingBubble(row, page))
   const hasOutgoingBubbles =

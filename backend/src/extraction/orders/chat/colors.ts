@@ -1,25 +1,21 @@
-import { range } from "es-toolkit"
-import { getWidth } from "../../geometry.ts"
+import { maxBy, range } from "es-toolkit"
 import { clamp, getMedian } from "../../statistics.ts"
 import type { Box, PageRaster } from "../../types.ts"
 
-export type Color = number[]
+type Color = number[]
 
 const CHANNEL_COUNT = 3
-const SAMPLE_COUNT = 9
+const EDGE_SAMPLE_COUNT = 9
+const INK_SAMPLE_COUNT = 24
 
-/** The median colour along the top and bottom edges of `box`, where there is little ink. */
-export function getBackgroundColor({ data, width, height, scale }: PageRaster, box: Box): Color {
-  const offsets = [box.top, box.bottom].flatMap((y) =>
-    range(SAMPLE_COUNT).map((index) => {
-      const x = box.left + (getWidth(box) * (index + 0.5)) / SAMPLE_COUNT
-      const row = clamp(Math.round(y * scale), 0, height - 1)
-      return (row * width + clamp(Math.round(x * scale), 0, width - 1)) * CHANNEL_COUNT
-    }),
-  )
-  return range(CHANNEL_COUNT).map((channel) =>
-    getMedian(offsets.map((offset) => data[offset + channel])),
-  )
+function getPixel({ data, width, height, scale }: PageRaster, x: number, y: number): Color {
+  const row = clamp(Math.round(y * scale), 0, height - 1)
+  const offset = (row * width + clamp(Math.round(x * scale), 0, width - 1)) * CHANNEL_COUNT
+  return [data[offset], data[offset + 1], data[offset + 2]]
+}
+
+function spreadEvenly(start: number, end: number, count: number): number[] {
+  return range(count).map((index) => start + ((end - start) * (index + 0.5)) / count)
 }
 
 /** 0 for a grey, up to 255 for a saturated colour. */
@@ -29,4 +25,23 @@ export function getChroma(color: Color): number {
 
 export function getColorDistance(first: Color, second: Color): number {
   return Math.max(...first.map((value, channel) => Math.abs(value - second[channel])))
+}
+
+/** The median colour along the top and bottom edges of `box`, where there is little ink. */
+export function getBackgroundColor(raster: PageRaster, box: Box): Color {
+  const pixels = spreadEvenly(box.left, box.right, EDGE_SAMPLE_COUNT).flatMap((x) => [
+    getPixel(raster, x, box.top),
+    getPixel(raster, x, box.bottom),
+  ])
+  return range(CHANNEL_COUNT).map((channel) => getMedian(pixels.map((pixel) => pixel[channel])))
+}
+
+/** The colour in `box` that is furthest from its background, and how far. */
+export function measureInk(raster: PageRaster, box: Box): { color: Color; contrast: number } {
+  const background = getBackgroundColor(raster, box)
+  const pixels = spreadEvenly(box.top, box.bottom, INK_SAMPLE_COUNT).flatMap((y) =>
+    spreadEvenly(box.left, box.right, INK_SAMPLE_COUNT).map((x) => getPixel(raster, x, y)),
+  )
+  const color = maxBy(pixels, (pixel) => getColorDistance(pixel, background)) ?? background
+  return { color, contrast: getColorDistance(color, background) }
 }

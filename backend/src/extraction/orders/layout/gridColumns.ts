@@ -14,11 +14,12 @@ export interface GridColumn {
 export const MIN_COLUMN_SCORE = 0.6
 const HEADER_WEIGHT = 0.8
 /** A field without a column of its own is looked for where it has this share of the words. */
-const MIN_SECONDARY_SHARE = 0.15
+const MIN_SECONDARY_SHARE = 0.25
 const MIN_ROW_NUMBER_SHARE = 0.6
 /** Fields that may continue in the next column: a surname, a street number. */
 export const DIVISIBLE_FIELDS: readonly OrderField[] = ["name", "address"]
-const ROW_NUMBER_HEADER = /^(?:n\W{0,2}|n[oº]\W?|nro\W?|#|id|)$/i
+const ROW_NUMBER_HEADER = /^(?:n\W{0,2}|n[oº]\W?|nro\W?|#|id)$/i
+const MAX_ROW_NUMBER_LENGTH = 5
 
 export function getCellRuns({ spans }: GridCell): TextRun[] {
   return spans.map((line, index) => ({ line, boundary: index === 0 ? "gap" : "space" }))
@@ -50,7 +51,13 @@ function tagColumns(rows: readonly GridCell[][]): TaggedToken[][] {
 }
 
 function isRowNumberColumn(rows: readonly GridCell[][], header: GridCell | undefined): boolean {
-  if (header && !ROW_NUMBER_HEADER.test(getCellText(header))) return false
+  const headerText = header && getCellText(header)
+  if (headerText) {
+    return (
+      ROW_NUMBER_HEADER.test(headerText) &&
+      rows.every(([cell]) => getCellText(cell).length <= MAX_ROW_NUMBER_LENGTH)
+    )
+  }
   const numbers = rows.map(([cell]) => Number(getCellText(cell).replace(/[.)-]+$/, "")))
   return (
     numbers.filter((number, index) => number === index + 1 || number === numbers[index - 1] + 1)

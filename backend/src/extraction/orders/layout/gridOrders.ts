@@ -1,7 +1,7 @@
 import { completeGrid, detectGrid, type Grid, type GridCell } from "../../grid/index.ts"
 import type { Page } from "../../types.ts"
 import { scoreOrder } from "../assembly/splitOrders.ts"
-import type { Segment } from "../types.ts"
+import type { OrderField, Segment } from "../types.ts"
 import { readBlocks } from "./blocks.ts"
 import {
   classifyColumns,
@@ -9,9 +9,10 @@ import {
   MIN_COLUMN_SCORE,
   type GridColumn,
 } from "./gridColumns.ts"
-import { CUSTOMER_FIELDS, readGridRows } from "./gridRows.ts"
+import { readGridRows } from "./gridRows.ts"
 import { groupRows } from "./rows.ts"
 
+const CUSTOMER_FIELDS: readonly OrderField[] = ["name", "phone", "address"]
 const MIN_FIELD_COUNT = 2
 /** A header is looked for in this many rows, to skip a title inside the grid. */
 const MAX_HEADER_DEPTH = 3

@@ -1,7 +1,7 @@
 import { getCellText, type GridCell } from "../../grid/index.ts"
 import { splitBefore } from "../boundaries.ts"
 import { findSegments } from "../tagging/segments.ts"
-import type { OrderField, Segment } from "../types.ts"
+import type { Segment } from "../types.ts"
 import {
   DIVISIBLE_FIELDS,
   getCellRuns,
@@ -10,13 +10,11 @@ import {
   type GridColumn,
 } from "./gridColumns.ts"
 
-export interface OrderGrid {
+interface OrderGrid {
   header: GridCell[] | undefined
   rows: GridCell[][]
   columns: GridColumn[]
 }
-
-export const CUSTOMER_FIELDS: readonly OrderField[] = ["name", "phone", "address"]
 
 const TOTAL_ROW = /^total(?:es)?\b/i
 /** A value such as "Sí" or "12.000" means nothing in Notes without its header. */
@@ -27,8 +25,7 @@ function readCell(
   { fields, score }: GridColumn,
   header: GridCell | undefined,
 ): Segment[] {
-  const text = getCellText(cell)
-  if (fields.length === 0 || !/[\p{L}\d]/u.test(text)) return []
+  if (fields.length === 0 || !isFilled(cell)) return []
   const confidence = cell.isUncertain || score < MIN_COLUMN_SCORE ? 0 : 1
   if (fields.length > 1) {
     const segments = findSegments(
@@ -42,7 +39,10 @@ function readCell(
   }
   const [field] = fields
   const needsHeader =
-    header && field === "notes" && getHeaderField(header) !== field && BARE_VALUE.test(text)
+    header &&
+    field === "notes" &&
+    getHeaderField(header) !== field &&
+    BARE_VALUE.test(getCellText(cell))
   const spans = needsHeader ? [...header.spans, ...cell.spans] : cell.spans
   return [
     {
@@ -68,27 +68,33 @@ function joinDividedValues(segments: readonly Segment[]): Segment[] {
   }))
 }
 
-/** A row with products and no customer lists more items of the order above it. */
-function isItemRow(segments: readonly Segment[]): boolean {
+function isFilled(cell: GridCell): boolean {
+  return /[\p{L}\d]/u.test(getCellText(cell))
+}
+
+/** A mostly empty row without a name continues the row above: wrapped text or more items. */
+function isContinuationRow(row: readonly GridCell[], columns: readonly GridColumn[]): boolean {
+  const nameIndex = columns.findIndex(({ fields }) => fields[0] === "name")
   return (
-    segments.some(({ field }) => field === "products") &&
-    !segments.some(({ field }) => CUSTOMER_FIELDS.includes(field))
+    nameIndex >= 0 && !isFilled(row[nameIndex]) && row.filter(isFilled).length <= row.length / 2
   )
 }
 
+function joinRows(rows: readonly GridCell[][]): GridCell[] {
+  return rows[0].map((cell, index) => {
+    const spans = rows.flatMap((row) => row[index].spans)
+    return { spans, isUncertain: cell.isUncertain || spans.length > cell.spans.length }
+  })
+}
+
 export function readGridRows({ header, rows, columns }: OrderGrid): Segment[][] {
-  const rowSegments = rows
-    .filter((row) => !TOTAL_ROW.test(row.map(getCellText).join(" ").trim()))
+  const orderRows = rows.filter((row) => !TOTAL_ROW.test(row.map(getCellText).join(" ").trim()))
+  return splitBefore(orderRows, (row) => !isContinuationRow(row, columns))
+    .map(joinRows)
     .map((row) =>
       joinDividedValues(
         row.flatMap((cell, index) => readCell(cell, columns[index], header?.[index])),
       ),
     )
     .filter((segments) => segments.length > 0)
-  return splitBefore(rowSegments, (segments) => !isItemRow(segments)).map(
-    ([first, ...itemRows]) => [
-      ...first,
-      ...itemRows.flat().map((segment) => ({ ...segment, confidence: 0 })),
-    ],
-  )
 }

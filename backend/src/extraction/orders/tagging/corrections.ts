@@ -1,9 +1,9 @@
 import { splitAtBoundary } from "../boundaries.ts"
 import type { TaggedToken } from "./tagTokens.ts"
 
-const APOLOGIES = String.raw`perdon\w*|disculp\w+|equivo\w+|confundi|error|mal|ups|uy|(?:ah|ay) no|sorry|wrong`
+const APOLOGIES = String.raw`perdon\w*|disculp\w+|equivo\w+|confundi|error|mal|ups|uy|(?:ah|ay) no|ojo|espera|sorry|wrong`
 const RESTATEMENTS = String.raw`corri[jg]\w+|correc\w+|no (?:es|era)|quise decir|digo|en (?:realidad|verdad)|actually`
-const CHANGES = String.raw`mejor|cambi\w+|en (?:vez|lugar)|al final|que sean?|nuev[ao] (?:direccion|numero)|instead|make (?:it|that)`
+const CHANGES = String.raw`mejor|cambi\w+|en (?:vez|lugar)|al final|que sean?|(?:nuev|otr)[ao] (?:direccion|numero)|ahora (?:es|vivo)|instead|make (?:it|that)`
 const CORRECTION_CUE = new RegExp(String.raw`\b(?:${APOLOGIES}|${RESTATEMENTS}|${CHANGES})\b`)
 
 /** "*Maipú" corrects an earlier message; "*Maipú*" is bold text. */

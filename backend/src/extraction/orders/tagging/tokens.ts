@@ -15,8 +15,14 @@ export interface Token {
   boundary: Boundary
 }
 
-/** The first alternative splits words whose space was lost, as in "SoyAna". */
-const TOKEN_PATTERN = /\p{Lu}?\p{Ll}{2,20}(?=\p{Lu}\p{Ll}{2})|[\p{Lu}\p{Ll}\p{Lo}]+|\d+/gu
+/** The first of two words whose space was lost, as in "SoyAna". */
+const JOINED_WORD = String.raw`\p{Lu}?\p{Ll}{2,20}(?=\p{Lu}\p{Ll}{2})`
+/** A symbol where a quantity would stand may be a misread 1 or 4. */
+const DIGIT_LIKE_SYMBOL = String.raw`(?<=^|[:,] ?)[+(|/!](?= \p{L})`
+const TOKEN_PATTERN = new RegExp(
+  String.raw`${JOINED_WORD}|[\p{Lu}\p{Ll}\p{Lo}]+|\d+|${DIGIT_LIKE_SYMBOL}`,
+  "gu",
+)
 const CLAUSE_PUNCTUATION = /[,;:!?|•=>]|\s[-–—/+]\s|[-–—/]\s|\s[-–—/]/
 /** A period after a word this short marks an abbreviation ("Av.", "dpto."), not a sentence end. */
 const MAX_ABBREVIATION_LENGTH = 4
