@@ -1,6 +1,7 @@
 import { expect } from "./support/fixtures"
 import {
   addField,
+  dismissSheet,
   dragField,
   getFormLink,
   getRowWithText,
@@ -176,10 +177,7 @@ test("builder: the active-form limit opens the upgrade sheet on publishing and o
   await app.pressButton("Publish")
   await expect(upgradeSheet).toBeVisible()
 
-  await app
-    .getButton("Close")
-    .first()
-    .click({ position: { x: 4, y: 4 } })
+  await dismissSheet(app)
   await app.pressButton("Save as paused")
   await app.page.getByRole("switch", { name: "Paused" }).click()
   await expect(upgradeSheet).toBeVisible()

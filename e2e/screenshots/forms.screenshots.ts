@@ -1,14 +1,13 @@
-import type { AppDriver } from "../support/AppDriver"
 import { API_URL } from "../support/environment"
 import { expect } from "../support/fixtures"
-import { addField, dragField, getRowWithText, openFormsTab, test } from "../support/forms"
-
-function dismissSheet(app: AppDriver): Promise<void> {
-  return app
-    .getButton(app.t("common.close"))
-    .first()
-    .click({ position: { x: 4, y: 4 } })
-}
+import {
+  addField,
+  dismissSheet,
+  dragField,
+  getRowWithText,
+  openFormsTab,
+  test,
+} from "../support/forms"
 
 test("form builder", async ({ app, t, createAccount, takeScreenshot }) => {
   await openFormsTab(app, await createAccount())
@@ -60,6 +59,7 @@ test("form list and detail", async ({ app, t, seeder, createAccount, takeScreens
   await getRowWithText(app, t("forms.templates.courier.title")).click()
   await app.getField(t("forms.builder.title")).fill("Cajas Día de la Madre")
   await app.pressButton(t("common.back"))
+  await app.page.getByRole("heading", { name: t("forms.title") }).scrollIntoViewIfNeeded()
   await takeScreenshot("forms-list")
 
   await getRowWithText(app, form.title).click()

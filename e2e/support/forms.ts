@@ -8,6 +8,7 @@ import { createOrderValues } from "@/test/tableFactory"
 import type { AppDriver, TestAccount } from "./AppDriver"
 import { API_URL } from "./environment"
 import { test as base } from "./fixtures"
+import { getTableRow } from "./tables"
 
 type FormRequest = ApiSchemas["CreateFormRequest"]
 
@@ -40,12 +41,13 @@ class FormSeeder {
 
   /** Submits `answers`, in field order, from a new browser. */
   async submitAnswers(form: Form, answers: string[]): Promise<void> {
-    await this.request.post(form.url, {
+    const { status } = await fetch(form.url, {
+      method: "POST",
       headers: { Cookie: `anotao_browser=${randomUUID()}` },
-      form: Object.fromEntries(answers.map((answer, index) => [form.fields[index].id, answer])),
-      maxRedirects: 0,
-      failOnStatusCode: true,
+      body: new URLSearchParams(answers.map((answer, index) => [form.fields[index].id, answer])),
+      redirect: "manual",
     })
+    if (status !== 303) throw new Error(`POST ${form.url} returned ${status}; expected 303`)
   }
 
   /** Answers `deliveryFields` as the customer that `createOrderValues` gives for `customerIndex`. */
@@ -83,9 +85,7 @@ export const test = base.extend<FormFixtures>({
 })
 
 /** A list row, field card or submission row that shows `text`. */
-export function getRowWithText(app: AppDriver, text: string): Locator {
-  return app.page.getByRole("button").filter({ has: app.page.getByText(text, { exact: true }) })
-}
+export const getRowWithText = getTableRow
 
 export async function openFormsTab(app: AppDriver, account: TestAccount): Promise<void> {
   await app.launchSignedIn(account)
@@ -103,7 +103,7 @@ export async function openFormDetail(
 }
 
 export async function getFormLink(app: AppDriver): Promise<string> {
-  return `http://${await app.page.getByTestId("form-link").innerText()}`
+  return `http://${await app.page.getByTestId("form-link").textContent()}`
 }
 
 /** Adds a field in the builder and leaves its settings open. */
@@ -139,4 +139,12 @@ export async function dragField({ page }: AppDriver, fromIndex: number, toIndex:
     })
   }
   return () => session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+}
+
+/** Presses the backdrop above the sheet. */
+export function dismissSheet(app: AppDriver): Promise<void> {
+  return app
+    .getButton(app.t("common.close"))
+    .first()
+    .click({ position: { x: 4, y: 4 } })
 }

@@ -1,7 +1,8 @@
-import { FIELD_TYPES, type FormField } from "@domain/forms"
+import { FIELD_TYPES, type FormContent, type FormField } from "@domain/forms"
 import { MAX_FORM_FIELDS } from "@domain/limits"
 import { COLUMN_ROLES } from "@domain/tables"
 import { useState } from "react"
+import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
 import { ActionSheet } from "@/components/ActionSheet"
@@ -13,15 +14,13 @@ import { inferColumnRole } from "@/lib/columnRoles"
 import { createBlankField, createCommonField } from "../templates"
 import { FIELD_TYPE_ICONS } from "./fieldTypeIcons"
 
-interface AddFieldControlsProps {
-  fields: FormField[]
-  onAdd: (field: FormField) => void
-}
-
-export function AddFieldControls({ fields, onAdd }: AddFieldControlsProps) {
+export function AddFieldControls({ onAdd }: { onAdd: (field: FormField) => void }) {
   const { t } = useTranslation()
+  const fieldRoles = useWatch({
+    compute: ({ fields }: FormContent) => fields.map(({ label }) => inferColumnRole(label)),
+  })
   const [isChoosingType, setIsChoosingType] = useState(false)
-  if (fields.length >= MAX_FORM_FIELDS) {
+  if (fieldRoles.length >= MAX_FORM_FIELDS) {
     return (
       <Notice
         tone="info"
@@ -30,8 +29,7 @@ export function AddFieldControls({ fields, onAdd }: AddFieldControlsProps) {
       />
     )
   }
-  const usedRoles = fields.map(({ label }) => inferColumnRole(label))
-  const unusedRoles = COLUMN_ROLES.filter((role) => !usedRoles.includes(role))
+  const unusedRoles = COLUMN_ROLES.filter((role) => !fieldRoles.includes(role))
 
   function chooseType() {
     Keyboard.dismiss()

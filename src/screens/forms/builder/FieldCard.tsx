@@ -1,6 +1,7 @@
-import { normalizeOptions, type FormField } from "@domain/forms"
+import { normalizeOptions, type FormContent, type FormField } from "@domain/forms"
 import { t } from "i18next"
 import type { ReactNode } from "react"
+import { useWatch } from "react-hook-form"
 import { Pressable, View } from "react-native"
 import { Button } from "@/components/Button"
 import { Card } from "@/components/Card"
@@ -12,7 +13,6 @@ import { FieldSettings } from "./FieldSettings"
 import { FIELD_TYPE_ICONS } from "./fieldTypeIcons"
 
 interface FieldCardProps {
-  field: FormField
   index: number
   isLast: boolean
   isExpanded: boolean
@@ -32,7 +32,6 @@ function describeField({ type, required, options }: FormField): string {
 }
 
 export function FieldCard({
-  field,
   index,
   isLast,
   isExpanded,
@@ -42,6 +41,7 @@ export function FieldCard({
   onMove,
   onDelete,
 }: FieldCardProps) {
+  const field = useWatch<FormContent, `fields.${number}`>({ name: `fields.${index}` })
   return (
     <Card
       testID="field-card"

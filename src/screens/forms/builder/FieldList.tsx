@@ -1,5 +1,5 @@
 import type { FormContent, FormField } from "@domain/forms"
-import { useFieldArray, useFormState, useWatch } from "react-hook-form"
+import { useFieldArray, useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { AccessibilityInfo, View } from "react-native"
 import { Text } from "@/components/Text"
@@ -16,9 +16,14 @@ interface FieldListProps {
 
 export function FieldList({ expandedFieldId, onExpand }: FieldListProps) {
   const { t } = useTranslation()
-  const { append, insert, move, remove } = useFieldArray<FormContent, "fields">({ name: "fields" })
-  const fields = useWatch<FormContent, "fields">({ name: "fields" })
-  const errors = useFormState<FormContent>().errors.fields
+  const { control, getValues, formState } = useFormContext<FormContent>()
+  // Only the order is read here. Each card watches its own values, so typing re-renders one card.
+  const { fields, append, insert, move, remove } = useFieldArray({
+    control,
+    name: "fields",
+    keyName: "key",
+  })
+  const errors = formState.errors.fields
 
   function addField(field: FormField) {
     append(field, { shouldFocus: false })
@@ -33,7 +38,7 @@ export function FieldList({ expandedFieldId, onExpand }: FieldListProps) {
   }
 
   function deleteField(index: number) {
-    const field = fields[index]
+    const field = getValues(`fields.${index}`)
     remove(index)
     showToast({
       type: "info",
@@ -66,7 +71,6 @@ export function FieldList({ expandedFieldId, onExpand }: FieldListProps) {
           const isExpanded = field.id === expandedFieldId
           return (
             <FieldCard
-              field={field}
               index={index}
               isLast={index === fields.length - 1}
               isExpanded={isExpanded}
@@ -79,7 +83,7 @@ export function FieldList({ expandedFieldId, onExpand }: FieldListProps) {
           )
         }}
       />
-      <AddFieldControls fields={fields} onAdd={addField} />
+      <AddFieldControls onAdd={addField} />
     </View>
   )
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useMutation } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { Button } from "@/components/Button"
 import { ScreenFooter } from "@/components/ScreenFooter"
 import { checkConnection } from "@/services/connectivity"
@@ -26,21 +27,23 @@ export function ExportFooter({ formId, isDisabled }: { formId: string; isDisable
 
   return (
     <ScreenFooter>
-      <Button
-        variant="tonal"
-        label={t("forms.detail.openInEditor")}
-        isDisabled={isDisabled}
-        isLoading={draftCreation.isPending}
-        onPress={openInEditor}
-        className="grow basis-0"
-      />
-      <Button
-        label={t("common.downloadExcel")}
-        isDisabled={isDisabled}
-        isLoading={download.isPending}
-        onPress={downloadExcel}
-        className="grow basis-0"
-      />
+      <View className="flex-1 flex-row gap-2">
+        <Button
+          variant="tonal"
+          label={t("forms.detail.openInEditor")}
+          isDisabled={isDisabled}
+          isLoading={draftCreation.isPending}
+          onPress={openInEditor}
+          className="shrink grow"
+        />
+        <Button
+          label={t("common.downloadExcel")}
+          isDisabled={isDisabled}
+          isLoading={download.isPending}
+          onPress={downloadExcel}
+          className="shrink grow"
+        />
+      </View>
     </ScreenFooter>
   )
 }

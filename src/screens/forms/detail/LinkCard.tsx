@@ -13,6 +13,11 @@ import { QrCodeSheet } from "./QrCodeSheet"
 
 const QR_CODE_SIZE = 112
 
+/** Drops the scheme, and separates the slug so that a line break does not fall inside it. */
+function splitLink({ url, slug }: Form): string[] {
+  return [url.replace(/^https?:\/\//, "").slice(0, -slug.length), slug]
+}
+
 function shareLink({ title, url }: Form): void {
   getAdapters().sharing.shareText(`${title}: ${url}`).catch(showErrorToast)
 }
@@ -33,9 +38,13 @@ export function LinkCard({ form }: { form: Form }) {
         </Pressable>
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{t("forms.detail.link")}</Text>
-          <Text testID="form-link" selectable variant="caption" color="textMuted">
-            {form.url.replace(/^https?:\/\//, "")}
-          </Text>
+          <View testID="form-link" accessible className="flex-row flex-wrap">
+            {splitLink(form).map((part) => (
+              <Text key={part} variant="caption" color="textMuted" className="shrink">
+                {part}
+              </Text>
+            ))}
+          </View>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2.5">

@@ -30,13 +30,13 @@ function AnswerRow({ column, text }: { column: Column; text: string }) {
           <IconButton
             icon="phone"
             tone="info"
-            label={t("forms.submissions.call")}
+            label={t("contact.call")}
             onPress={() => callPhone(text)}
           />
           <IconButton
             icon="message-circle"
             tone="success"
-            label={t("forms.submissions.whatsApp")}
+            label={t("contact.whatsApp")}
             onPress={() => openWhatsApp(text)}
           />
         </>
