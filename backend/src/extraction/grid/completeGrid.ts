@@ -58,14 +58,14 @@ function completeCell(cell: GridCell, regionBySpan: Map<TextLine, ReadRegion>): 
   return completed
 }
 
-/** False for the holes of a spiral binding and similar marks, which read as unclear characters. */
+/** False for a column of stray marks: without a header, a word or several clear characters. */
 function hasText(column: GridCell[]): boolean {
   const spans = column.flatMap((cell) => cell.spans)
   const characterCount = sumBy(spans, ({ text }) => Math.max(1, text.length))
   return (
     getLegibility(column[0].spans) > MIN_CLEAR_PROBABILITY ||
     spans.some((span) => getLegibility([span]) > MAX_MARK_LEGIBILITY) ||
-    getLegibility(spans) > MIN_CLEAR_PROBABILITY * characterCount
+    getLegibility(spans) > Math.max(MAX_MARK_LEGIBILITY, MIN_CLEAR_PROBABILITY * characterCount)
   )
 }
 

@@ -16,6 +16,10 @@ import { isWord } from "./fragments.ts"
 const MAX_HOLE_WIDTH = 2.2
 const MAX_RULE_HEIGHT = 0.9
 const MAX_RULE_OFFSET = 0.3
+const MAX_CORNER_WIDTH = 0.7
+const MAX_CORNER_OFFSET = 0.12
+
+const MIN_RULE_ASPECT_RATIO = 5
 
 const MIN_FRAME_RULING_COUNT = 3
 /** A few lines reach into the margin, because the detector joins them to a hole. */
@@ -66,22 +70,29 @@ function findBinding({ fragments, rulings, textHeight }: Layout): Fragment[] {
   return margins.filter((marks) => isBinding(marks, words, rulings.horizontal)).flat()
 }
 
-/** Whether the detector took a double rule, such as a row of "=", for text. */
-function isPrintedRule(fragment: Fragment, { rulings, textHeight }: Layout): boolean {
-  const { box } = fragment
-  const runsThrough = (ruling: Box) =>
-    getHorizontalOverlap(ruling, box) > 0 &&
-    Math.abs(ruling.top - getCenterY(box)) < MAX_RULE_OFFSET * textHeight
+/** Whether the detector took a printed rule, such as a row of "=", for text. */
+function isPrintedRule({ box, line }: Fragment, { rulings, textHeight }: Layout): boolean {
   return (
-    getHeight(box) < MAX_RULE_HEIGHT * textHeight &&
-    isUnclear(fragment) &&
-    rulings.horizontal.filter(runsThrough).length > 1
+    getHeight(box) <
+      Math.min(MAX_RULE_HEIGHT * textHeight, getWidth(box) / MIN_RULE_ASPECT_RATIO) &&
+    getMedian(line.characters.map(({ probability }) => probability)) < MAX_UNCLEAR_PROBABILITY &&
+    rulings.horizontal.some(
+      ({ top }) => Math.abs(top - getCenterY(box)) < MAX_RULE_OFFSET * textHeight,
+    )
   )
+}
+
+/** Whether a mark is only a piece or a corner of a vertical ruling. */
+function isPartOfRuling({ box }: Fragment, { rulings, textHeight }: Layout): boolean {
+  const runsThrough = (ruling: Box) =>
+    getVerticalOverlap(ruling, box) > 0 &&
+    Math.abs(ruling.left - getCenterX(box)) < MAX_CORNER_OFFSET * textHeight
+  return getWidth(box) < MAX_CORNER_WIDTH * textHeight && rulings.vertical.some(runsThrough)
 }
 
 /** The fragments of `layout` without those that only resemble text. */
 export function removeNonText(layout: Layout): Fragment[] {
   return difference(layout.fragments, findBinding(layout)).filter(
-    (fragment) => !isPrintedRule(fragment, layout),
+    (fragment) => !isPrintedRule(fragment, layout) && !isPartOfRuling(fragment, layout),
   )
 }
