@@ -4,11 +4,8 @@ import { foldText } from "@domain/text"
 import { groupBy } from "../groupBy"
 import { createQueryMatcher, createSearchText } from "../search"
 import { areNearlyEqual } from "../similarity"
-import { compareKeys, getSortKey } from "../sortRows"
+import { compareKeys, getSortKey, LAST_SORT_KEY } from "../sortRows"
 import { findConfirmedOrder, type Order } from "./orders"
-
-/** Sorts customers without a name last. */
-const LAST_SORT_KEY = "\uffff"
 
 export const CUSTOMER_FIELDS = ["name", "phone", "address", "district", "rut", "email"] as const
 

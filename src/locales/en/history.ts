@@ -30,7 +30,7 @@ export const sync = {
   deletionOverridden: "We kept “{{title}}” because it changed on another device.",
   refusals: {
     limitReached: "Saved only on this phone: your plan is full.",
-    deleted: "Deleted on another device. Your changes are only here.",
+    deleted: "Deleted on another device",
     tooLarge: "Saved only on this phone: too large to sync. Delete some rows.",
     tooManyVersions: "Saved only on this phone. Discard another version to sync it.",
     invalid: "Saved only on this phone: we couldn't sync it. Download it to keep a copy.",

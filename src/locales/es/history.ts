@@ -32,7 +32,7 @@ export const sync: typeof english.sync = {
   deletionOverridden: "Conservamos “{{title}}” porque cambió en otro dispositivo.",
   refusals: {
     limitReached: "Guardada solo en este teléfono: tu plan está lleno.",
-    deleted: "Se eliminó en otro dispositivo. Tus cambios están solo aquí.",
+    deleted: "Eliminada en otro dispositivo",
     tooLarge:
       "Guardada solo en este teléfono: es muy grande para sincronizar. Elimina algunas filas.",
     tooManyVersions: "Guardada solo en este teléfono. Descarta otra versión para sincronizarla.",
@@ -44,7 +44,7 @@ export const sync: typeof english.sync = {
   conflict: {
     notice: "También cambió en otro dispositivo",
     incoming: "Cambió en otro dispositivo. Al guardar se conservan ambas versiones.",
-    compare: "Comparar",
+    compare: "Ver",
     title: "Dos versiones de esta tabla",
     hint: "Se usa la última que se guardó. Te conservamos la otra.",
     current: "En uso",
