@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit"
 import { detectText } from "./detection/detectText.ts"
 import type { TextRegion } from "./detection/textRegion.ts"
 import { type Survey, surveyImage } from "./detection/surveyImage.ts"
@@ -7,8 +8,9 @@ import { type Bitmap, convertToGray, getBackgroundColor, rotateBitmap } from "./
 import { decodeImage } from "./image/decodeImage.ts"
 import { transformBox } from "./image/homography.ts"
 import type { Models } from "./inference/models.ts"
-import { isUpsideDown } from "./recognition/orientation.ts"
+import { chooseOrientationSample, isUpsideDown } from "./recognition/orientation.ts"
 import { readLine } from "./recognition/readLine.ts"
+import { removeShowThrough } from "./recognition/showThrough.ts"
 import { createSourceBox } from "./sourceBox.ts"
 import type { Page, Rotation, TextLine } from "./types.ts"
 
@@ -19,7 +21,14 @@ async function locateText(stored: Bitmap, rotation: Rotation, models: Models, kn
   const page = await detectText(image, survey, models.detect)
   const gray = convertToGray(image)
   const source = { gray, background: getBackgroundColor(gray), toImage: page.toImage }
-  return { ...page, source, rotation }
+  // Memoized, so that the orientation sample is recognized only once.
+  const readRegion = memoize((region: TextRegion) => readLine(region, source, models))
+  const readLines = async (regions: readonly TextRegion[]) => {
+    const lines: TextLine[] = []
+    for (const region of regions) lines.push(await readRegion(region))
+    return lines
+  }
+  return { ...page, source, rotation, readLines }
 }
 
 /** Starts again from the turned pixels, so that every orientation gives the same result. */
@@ -28,26 +37,22 @@ async function locateUprightText(stored: Bitmap, models: Models) {
   const text = survey.isSideways
     ? await locateText(stored, 90, models)
     : await locateText(stored, 0, models, survey)
-  if (!(await isUpsideDown(text.regions, text.source, models.recognize))) return text
+  const sample = await text.readLines(chooseOrientationSample(text.regions, text.raster))
+  if (!(await isUpsideDown(sample, text.source, models.recognize))) return text
   return locateText(stored, survey.isSideways ? 270 : 180, models)
 }
 
 /** Decodes an image file, then detects and recognizes its text lines. */
 export async function readPage(image: Buffer, models: Models, imageIndex = 0): Promise<Page> {
   const text = await locateUprightText(await decodeImage(image), models)
-  const { width, height, raster, source, rotation } = text
-  const readLines = async (regions: readonly TextRegion[]) => {
-    const lines: TextLine[] = []
-    for (const region of regions) lines.push(await readLine(region, source, models.recognize))
-    return lines
-  }
+  const { width, height, raster, source, rotation, readLines } = text
   const lines = (await readLines(text.regions))
     .filter((line) => line.text !== "")
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
   return {
     width,
     height,
-    lines,
+    lines: removeShowThrough({ lines, raster }),
     raster,
     readRegions: (boxes) => readLines(boxes.map((box) => ({ box, slope: 0 }))),
     getSourceBox: (box) =>

@@ -36,11 +36,8 @@ export interface FrameProbabilities {
   alphabet: readonly string[]
 }
 
-/** Frame `index` covers the page's x range from `originX + index * frameWidth`. */
 export interface LineFrames extends FrameProbabilities {
-  originX: number
-  frameWidth: number
-  /** For an unclear line, the output for other crops of the same x range. */
+  /** For an unclear line, the output of further recognizers for the same crop. */
   otherViews?: FrameProbabilities[]
 }
 

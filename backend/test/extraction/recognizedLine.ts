@@ -1,4 +1,6 @@
-import { createLineFromOutput } from "../../src/extraction/recognition/locateCharacters.ts"
+import { decodeGreedily, getEmittedText } from "../../src/extraction/decoding/ctc.ts"
+import { sliceFrames } from "../../src/extraction/decoding/lattice.ts"
+import { locateCharacters } from "../../src/extraction/recognition/locateCharacters.ts"
 import type { FrameProbabilities, TextLine } from "../../src/extraction/types.ts"
 
 const ALPHABET = [
@@ -34,10 +36,9 @@ export function createLineFromViews(
   ...otherViews: FrameProbabilities[]
 ): TextLine {
   const box = { left: 0, top: 0, right: view.frameCount * FRAME_WIDTH, bottom: 20 }
-  return createLineFromOutput(
-    { box, slope: 0 },
-    { ...view, originX: 0, frameWidth: FRAME_WIDTH, otherViews },
-  )
+  const emissions = decodeGreedily(sliceFrames(view))
+  const characters = locateCharacters(emissions, { ...view, cropBox: box, inkBox: box })
+  return { box, text: getEmittedText(emissions), characters, frames: { ...view, otherViews } }
 }
 
 export function createRecognizedLine(...parts: Part[]): TextLine {

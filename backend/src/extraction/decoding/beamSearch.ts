@@ -91,9 +91,7 @@ export function searchBeam({ rows, symbols }: Lattice, state: LanguageState): Hy
       .map(({ node, blank, symbol }) => ({ node, blank: blank / scale, symbol: symbol / scale }))
       .filter((entry) => getTotal(entry) >= MIN_PREFIX_PROBABILITY)
   }
-  // The detector has seen text, so an empty reading is the last resort.
   return beam
-    .filter((entry) => entry.node.text !== "" || beam.length === 1)
     .map((entry) => {
       const { text, state } = entry.node
       const logLikelihood = logScale + Math.log(getTotal(entry)) - state.score

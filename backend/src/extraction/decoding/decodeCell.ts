@@ -9,11 +9,15 @@ import { type DecodeOptions, findReadings } from "./readings.ts"
 
 const MAX_ALTERNATIVE_COUNT = 3
 
+function joinSpans(spans: readonly TextLine[]): string {
+  return spans.map((span) => span.text).join(" ")
+}
+
 function readCell(spans: RecognizedLine[], kind: FieldKind, options: DecodeOptions): ExtractedCell {
   const readings = createViewLattices(spans).map((frames) => findReadings(frames, kind, options))
   const { best, alternatives, confidence, flagReason } = assessReadings(readings, kind)
   return {
-    text: best.getText(),
+    text: best.getText() || joinSpans(spans),
     confidence,
     isFlagged: flagReason !== undefined,
     ...(flagReason && { flagReason }),
@@ -45,7 +49,7 @@ export function decodeCell(
   const source = page?.getSourceBox(getUnionBox(visibleSpans.map((span) => span.box)))
   const cell = visibleSpans.every(isRecognizedLine)
     ? readCell(visibleSpans, kind, options)
-    : createCell(visibleSpans.map((span) => span.text).join(" "))
+    : createCell(joinSpans(visibleSpans))
   return {
     ...(options.keepsWrittenForm ? cell : formatCell(cell, kind)),
     ...(source && { source }),

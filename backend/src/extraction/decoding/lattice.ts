@@ -14,7 +14,7 @@ export function isRecognizedLine(line: TextLine): line is RecognizedLine {
   return line.frames !== null && line.characters.length > 0
 }
 
-export function getFrameRange({ characters }: TextLine) {
+function getFrameRange({ characters }: TextLine) {
   const { frameEnd } = characters[characters.length - 1]
   return { frameStart: characters[0].frameStart, frameEnd }
 }

@@ -3,9 +3,14 @@ import { cleanRut } from "../../domain/rut.ts"
 import { findComuna } from "../../domain/comunas.ts"
 import type { FieldKind } from "../types.ts"
 import { type Hypothesis, searchBeam } from "./beamSearch.ts"
-import { alignText, getEmittedText, getGreedyLogLikelihood, getLogLikelihood } from "./ctc.ts"
+import {
+  alignText,
+  type Emission,
+  getEmittedText,
+  getGreedyLogLikelihood,
+  getLogLikelihood,
+} from "./ctc.ts"
 import { DISTRICT_SPELLINGS } from "./districtSpellings.ts"
-import { formatValue } from "./formatValue.ts"
 import { PHONE_GRAMMAR, RUT_GRAMMAR } from "./language/digitGrammars.ts"
 import { createTextState } from "./language/textModel.ts"
 import { type Lattice, mergeSymbols } from "./lattice.ts"
@@ -17,12 +22,11 @@ import {
   mapRutSymbols,
   mapTextSymbols,
 } from "./symbolMaps.ts"
+import { getValueScore } from "./valueScore.ts"
 
 /** The log-probability that a district is one particular place outside DISTRICT_SPELLINGS. */
 const UNLISTED_DISTRICT_SCORE = -8
 const UNLISTED_LETTER_SCORE = -2
-
-const INVALID_VALUE_SCORE = -4
 
 export interface DecodeOptions {
   /** Readings of other cells that this one may repeat. */
@@ -44,6 +48,11 @@ export interface Reading {
   getText(): string
 }
 
+export interface TextReading extends Reading {
+  frameCount: number
+  getEmissions(): Emission[]
+}
+
 function compareScores(first: Reading, second: Reading): number {
   return second.score - first.score
 }
@@ -52,20 +61,27 @@ function getCorrection(greedyLogLikelihood: number, { score, languageScore }: Hy
   return Math.max(0, greedyLogLikelihood - (score - languageScore))
 }
 
-function readText(frames: Lattice, kind: FieldKind, options: DecodeOptions = {}): Reading[] {
+/** The readings of `frames` as written, best first. */
+export function readText(
+  frames: Lattice,
+  kind: FieldKind,
+  options: DecodeOptions = {},
+): TextReading[] {
   const lattice = mergeSymbols(frames, mapTextSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
-  const getPriorScore = (text: string) =>
-    (options.getColumnScore?.(text) ?? 0) +
-    (formatValue(text, kind).flagReason ? INVALID_VALUE_SCORE : 0)
   return searchBeam(lattice, createTextState(kind, options.expectedTexts))
-    .map((hypothesis) => ({
-      key: getComparisonKey(hypothesis.text),
-      score: hypothesis.score + getPriorScore(hypothesis.text.trim()),
-      correction: getCorrection(greedyLogLikelihood, hypothesis),
-      getText: () =>
-        getEmittedText(restoreCharacters(frames, alignText(lattice, hypothesis.text))).trim(),
-    }))
+    .map((hypothesis) => {
+      const text = hypothesis.text.trim()
+      const getEmissions = () => restoreCharacters(frames, alignText(lattice, hypothesis.text))
+      return {
+        key: getComparisonKey(text),
+        score: hypothesis.score + getValueScore(text, kind) + (options.getColumnScore?.(text) ?? 0),
+        correction: getCorrection(greedyLogLikelihood, hypothesis),
+        frameCount: frames.rows.length,
+        getEmissions,
+        getText: () => getEmittedText(getEmissions()).trim(),
+      }
+    })
     .sort(compareScores)
 }
 
@@ -97,12 +113,17 @@ function readDistrict(frames: Lattice): Reading[] {
   const listed = DISTRICT_SPELLINGS.map(({ spelling, name, prior }) => {
     const loss = greedyLogLikelihood - getLogLikelihood(lattice, spelling.replaceAll(" ", ""))
     const correction = Math.max(0, loss)
-    return { key: name, score: Math.log(prior) - loss, correction, getText: () => name }
+    return {
+      key: name,
+      score: greedyLogLikelihood - loss + Math.log(prior),
+      correction,
+      getText: () => name,
+    }
   })
   const [written] = readText(frames, "district")
   const name = findComuna(written.key)
   const spellingScore = name ? 0 : UNLISTED_LETTER_SCORE * written.key.length
-  const score = UNLISTED_DISTRICT_SCORE + spellingScore - written.correction
+  const score = greedyLogLikelihood - written.correction + UNLISTED_DISTRICT_SCORE + spellingScore
   return [...listed, { ...written, key: name ?? written.key, score }].sort(compareScores)
 }
 

@@ -3,7 +3,6 @@ import type { Page, TextLine } from "../types.ts"
 import { analyzeLayout, getTextHeight } from "./analyzeLayout.ts"
 import { filterColumns, isCellFilled } from "./gridCells.ts"
 import { mergeIntervals } from "./intervals.ts"
-import { removeShowThrough } from "./raster/showThrough.ts"
 import { arrangeTable } from "./structure/arrangeTable.ts"
 import { findPendingRegions } from "./structure/pendingRegions.ts"
 import { groupTextRows } from "./structure/textRows.ts"
@@ -38,7 +37,7 @@ function isDivided(row: TextLine[], textHeight: number): boolean {
 /** Arranges any page as a grid. Plain lines of text give a single column. */
 export function buildGrid(page: Page): Grid {
   if (page.lines.length === 0) return { rows: [], score: 0, outside: [], pendingRegions: [] }
-  const layout = analyzeLayout({ ...page, lines: removeShowThrough(page) })
+  const layout = analyzeLayout(page)
   const table = arrangeTable(layout)
   const rows = filterColumns(
     table.rows.map((row) => row.map(createGridCell)),

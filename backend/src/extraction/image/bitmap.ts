@@ -14,6 +14,8 @@ export interface Bitmap extends Size {
 
 export const MAX_LEVEL = 255
 
+const BACKGROUND_SAMPLE_COUNT = 997
+
 export function createBitmap({ width, height }: Size, channelCount: 1 | 3 = 1): Bitmap {
   return { data: new Uint8Array(width * height * channelCount), width, height, channelCount }
 }
@@ -91,7 +93,7 @@ export function getLevelQuantiles(
 
 /** The median level of each channel, from a sample of the pixels. */
 export function getBackgroundColor({ data, channelCount }: Bitmap): number[] {
-  const pixelStride = 101
+  const pixelStride = Math.ceil(data.length / channelCount / BACKGROUND_SAMPLE_COUNT) | 1
   return Array.from(
     { length: channelCount },
     (_, channel) => getLevelQuantiles(data.subarray(channel), [0.5], pixelStride * channelCount)[0],

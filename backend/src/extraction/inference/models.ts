@@ -15,5 +15,8 @@ export type Recognizer = (crop: Bitmap) => Promise<FrameProbabilities>
 
 export interface Models {
   detect: Detector
+  /** Trained on Spanish handwriting and print. */
   recognize: Recognizer
+  /** PP-OCRv4's own recognizer. It makes other mistakes, and is the better one on tiny print. */
+  recognizeWithStock: Recognizer
 }

@@ -1,45 +1,66 @@
 import { sumBy } from "es-toolkit"
-import { decodeGreedily } from "../decoding/ctc.ts"
 import { sliceFrames } from "../decoding/lattice.ts"
+import { readText } from "../decoding/readings.ts"
 import type { TextRegion } from "../detection/textRegion.ts"
 import { getCenterX, getHeight, getWidth } from "../geometry.ts"
-import type { Bitmap } from "../image/bitmap.ts"
 import type { Recognizer } from "../inference/models.ts"
 import { getMean } from "../statistics.ts"
+import { sliceLineByX } from "../textLine.ts"
+import type { Box, PageRaster, TextLine } from "../types.ts"
 import { cropLine, type CropSource } from "./cropLine.ts"
+import { measureContrast } from "./showThrough.ts"
 
-const SAMPLE_COUNT = 4
+const SAMPLE_COUNT = 5
 /** In line heights. */
-const MAX_SAMPLE_WIDTH = 5
-const LEGIBLE_PROBABILITY = 0.93
-const MIN_LEGIBLE_LENGTH = 12
+const MAX_SAMPLE_WIDTH = 6
+const LEGIBLE_PROBABILITY = 0.85
+const MIN_LEGIBLE_LENGTH = 20
+/** Most pages are upright, so the turned reading must be clearly better. */
+const MIN_TURNED_ADVANTAGE = 1.15
 
-function shortenRegion({ box, slope }: TextRegion): TextRegion {
-  const radius = Math.min(getWidth(box), MAX_SAMPLE_WIDTH * getHeight(box)) / 2
-  return { box: { ...box, left: getCenterX(box) - radius, right: getCenterX(box) + radius }, slope }
-}
-
-async function getCharacterProbabilities(crops: Bitmap[], recognize: Recognizer) {
-  const outputs = await Promise.all(crops.map(recognize))
-  return outputs
-    .flatMap((output) => decodeGreedily(sliceFrames(output)))
-    .map((emission) => emission.probability)
-}
-
-/** Whether the widest lines are more legible after a half turn. */
-export async function isUpsideDown(
+/** The regions that show the orientation best: long, and too dark to be show-through. */
+export function chooseOrientationSample(
   regions: readonly TextRegion[],
+  raster: PageRaster,
+): TextRegion[] {
+  return regions
+    .map((region) => ({
+      region,
+      weight: getWidth(region.box) * measureContrast(raster, region.box) ** 2,
+    }))
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, SAMPLE_COUNT)
+    .map(({ region }) => region)
+}
+
+function getMiddleBox(box: Box): Box {
+  const radius = Math.min(getWidth(box), MAX_SAMPLE_WIDTH * getHeight(box)) / 2
+  return { ...box, left: getCenterX(box) - radius, right: getCenterX(box) + radius }
+}
+
+/** Roughly the number of clearly read characters. */
+function getLegibility(characters: readonly { probability: number }[]): number {
+  return sumBy(characters, ({ probability }) => probability ** 4)
+}
+
+/** Whether the sample `lines` are more legible after a half turn. */
+export async function isUpsideDown(
+  lines: readonly TextLine[],
   source: CropSource,
   recognize: Recognizer,
 ): Promise<boolean> {
-  const crops = regions
-    .toSorted((first, second) => getWidth(second.box) - getWidth(first.box))
-    .slice(0, SAMPLE_COUNT)
-    .map((region) => cropLine(source, shortenRegion(region), 1))
-  const upright = await getCharacterProbabilities(crops, recognize)
-  if (upright.length >= MIN_LEGIBLE_LENGTH && getMean(upright) >= LEGIBLE_PROBABILITY) return false
-  const turnedCrops = crops.map((crop) => ({ ...crop, data: crop.data.toReversed() }))
-  const turned = await getCharacterProbabilities(turnedCrops, recognize)
-  const getLegibility = (probabilities: number[]) => sumBy(probabilities, (value) => value ** 4)
-  return getLegibility(turned) > 1.2 * getLegibility(upright)
+  // Digits are no evidence, since 0, 1, 6, 8 and 9 read as well upside down.
+  const letters = lines.flatMap((line) => line.characters).filter(({ text }) => /\p{L}/u.test(text))
+  const meanProbability = getMean(letters.map((letter) => letter.probability))
+  if (letters.length >= MIN_LEGIBLE_LENGTH && meanProbability >= LEGIBLE_PROBABILITY) return false
+  let upright = 0
+  let turned = 0
+  for (const line of lines) {
+    const box = getMiddleBox(line.box)
+    const crop = cropLine(source, { box, slope: line.slope ?? 0 }, 1)
+    const output = await recognize({ ...crop, data: crop.data.toReversed() })
+    upright += getLegibility(sliceLineByX(line, box.left, box.right).characters)
+    turned += getLegibility(readText(sliceFrames(output), "text")[0].getEmissions())
+  }
+  return turned > MIN_TURNED_ADVANTAGE * upright
 }

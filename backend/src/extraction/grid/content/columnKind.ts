@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from "es-toolkit"
 import { cleanPhone } from "../../../domain/phone.ts"
 import { cleanRut } from "../../../domain/rut.ts"
-import { getFieldScore } from "../../decoding/decodeLine.ts"
+import { getFieldScore } from "../../decoding/scoreLine.ts"
 import { createLineFromText } from "../../textLine.ts"
 import type { FieldKind } from "../../types.ts"
 import { getMatchShare, isNumericText } from "./valueTypes.ts"

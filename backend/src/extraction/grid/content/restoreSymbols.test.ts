@@ -16,8 +16,6 @@ function createPriceCell(text: string, symbolProbability: number): GridCell {
     probabilities,
     alphabet: ALPHABET,
     frameCount: text.length,
-    originX: 0,
-    frameWidth: 10,
   }
   return { spans: [{ ...createLineFromText(text), frames }], isUncertain: false }
 }

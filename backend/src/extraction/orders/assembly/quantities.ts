@@ -2,7 +2,7 @@ import { maxBy, range, uniq } from "es-toolkit"
 import { matchLeadingQuantity, matchTrailingQuantity } from "../../../domain/products.ts"
 import { foldText } from "../../../domain/text.ts"
 import { createCell, flagCell } from "../../cell.ts"
-import { getReadingScore } from "../../decoding/decodeLine.ts"
+import { getReadingScore } from "../../decoding/scoreLine.ts"
 import type { ExtractedCell, TextLine } from "../../types.ts"
 import type { Entry } from "../types.ts"
 

@@ -1,26 +1,17 @@
-import { getHeight } from "../geometry.ts"
-import { locateCharacters } from "../recognition/locateCharacters.ts"
-import { replaceCharacters } from "../textLine.ts"
+import { meanBy } from "es-toolkit"
 import type { FieldKind, TextLine } from "../types.ts"
 import { searchBeam } from "./beamSearch.ts"
-import { alignText, getGreedyLogLikelihood, getLogLikelihood } from "./ctc.ts"
+import { getGreedyLogLikelihood, getLogLikelihood } from "./ctc.ts"
 import { createTextState } from "./language/textModel.ts"
-import { createLattice, getFrameRange, isRecognizedLine, mergeSymbols } from "./lattice.ts"
+import {
+  createLattice,
+  createViewLattices,
+  isRecognizedLine,
+  type Lattice,
+  mergeSymbols,
+} from "./lattice.ts"
 import { foldLetters, getComparisonKey } from "./normalization.ts"
-import { restoreCharacters } from "./restoreCharacters.ts"
 import { mapAlphanumericSymbols, mapTextSymbols } from "./symbolMaps.ts"
-
-/** The most likely reading of `line` as a value of `kind`, as written, with its characters. */
-export function decodeLine(line: TextLine, kind: FieldKind): TextLine {
-  if (!isRecognizedLine(line)) return line
-  const frames = createLattice([line])
-  const lattice = mergeSymbols(frames, mapTextSymbols)
-  const [{ text }] = searchBeam(lattice, createTextState(kind))
-  if (text === "") return line
-  const emissions = restoreCharacters(frames, alignText(lattice, text))
-  const layout = { ...line.box, ...getFrameRange(line), height: getHeight(line.box) }
-  return replaceCharacters(line, locateCharacters(emissions, line.frames, layout))
-}
 
 /**
  * The log-likelihood that `line` shows `text`, relative to the recognizer's best reading: 0 for
@@ -31,8 +22,13 @@ export function getReadingScore(line: TextLine, text: string): number {
     getComparisonKey(value).replaceAll(" ", ""),
   )
   if (!isRecognizedLine(line)) return expected === actual ? 0 : -Infinity
-  const lattice = mergeSymbols(createLattice([line]), mapAlphanumericSymbols)
-  return Math.min(0, getLogLikelihood(lattice, expected) - getGreedyLogLikelihood(lattice))
+  const getLikelihoodRatio = (frames: Lattice) => {
+    const lattice = mergeSymbols(frames, mapAlphanumericSymbols)
+    return Math.exp(
+      Math.min(0, getLogLikelihood(lattice, expected) - getGreedyLogLikelihood(lattice)),
+    )
+  }
+  return Math.log(meanBy(createViewLattices(line), getLikelihoodRatio))
 }
 
 /** The log-likelihood of `line` as a value of `kind`. Comparable across kinds for one line. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest"
-import { createDrawnPage } from "../../../../test/drawnPage.ts"
+import { createDrawnPage } from "../../../test/drawnPage.ts"
 import { removeShowThrough } from "./showThrough.ts"
 
 function readLastLine({ inkLevel, probability }: { inkLevel: number; probability: number }) {
