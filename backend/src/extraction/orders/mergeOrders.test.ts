@@ -45,6 +45,15 @@ describe("mergeOrders", () => {
     ])
   })
 
+  it("counts an item once when the edge of a screenshot cuts its description", async () => {
+    const pages = ["Quiero 2 poleras", "Quiero 2 poleras negras"].map((message) =>
+      createChatPage("anita_92", [message]),
+    )
+    expect(await mergePages(...pages)).toMatchObject([
+      { Products: "poleras negras", Quantity: "2" },
+    ])
+  })
+
   it("keeps the chats of two contacts apart", async () => {
     expect(
       await mergePages(firstScreenshot, createChatPage("lucho_p", ["Quiero 2 poleras"])),

@@ -106,6 +106,27 @@ describe("extractOrders on a page", () => {
     expect(records.map(({ Notes }) => Notes)).toEqual(["Total $12.000", "Total $9.500"])
   })
 
+  it("reads a slip's item table as one order", async () => {
+    const records = await readRecords([
+      "Cliente: Ana Soto",
+      "",
+      "Cant.    Detalle",
+      "2        poleras",
+      "1        gorro",
+    ])
+    expect(records).toEqual([{ Name: "Ana Soto", Products: "2 poleras, 1 gorro", Quantity: "3" }])
+  })
+
+  it("adds a grid row that holds only an item to the order above", async () => {
+    const records = await readRecords([
+      "Nombre        Fono         Pedido",
+      "Ana Soto      912345678    2 poleras",
+      "                           1 gorro",
+      "Luis Pardo    987654321    3 kuchen",
+    ])
+    expect(records.map(({ Products }) => Products)).toEqual(["2 poleras, 1 gorro", "kuchen"])
+  })
+
   it("finds no order in unrelated text", async () => {
     expect(
       await readRecords([

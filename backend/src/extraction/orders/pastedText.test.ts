@@ -69,6 +69,11 @@ describe("extractOrdersFromText", () => {
     ).toEqual(["Quantity"])
   })
 
+  it("flags an address without a number", () => {
+    const table = extractOrdersFromText(ORDER.replace("Los Olmos 1234", "Dirección: Los Olmos"))
+    expect(getFlaggedColumns(table)).toEqual(["Address"])
+  })
+
   it("keeps an invalid phone as written, flagged", () => {
     const { rows } = extractOrdersFromText(ORDER.replace("912345678", "Fono: 9123 4567"))
     expect(rows[0][1]).toMatchObject({ text: "9123 4567", flagReason: "invalidPhone" })

@@ -48,13 +48,13 @@ export function joinCells(cells: readonly ExtractedCell[], separator: string): E
 }
 
 /** Ignores case, accents, spacing and punctuation. */
-export function getComparisonKey({ text }: ExtractedCell): string {
+export function getValueKey({ text }: ExtractedCell): string {
   return foldText(text).replace(/[^\p{L}\d]/gu, "")
 }
 
 /** True when the cells differ at most by a misread letter. Digits must agree. */
 export function isSameValue(first: ExtractedCell, second: ExtractedCell): boolean {
-  const [firstKey, secondKey] = [first, second].map(getComparisonKey)
+  const [firstKey, secondKey] = [first, second].map(getValueKey)
   if (firstKey.length > MAX_FUZZY_LENGTH) return firstKey === secondKey
   return (
     firstKey.replace(/\D/g, "") === secondKey.replace(/\D/g, "") &&

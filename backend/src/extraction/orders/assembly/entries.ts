@@ -7,6 +7,8 @@ import { normalizeQuantity, recoverQuantity } from "./quantities.ts"
 
 const MIN_ASSIGNMENT_CONFIDENCE = 0.8
 const MIN_DOT_PROBABILITY = 0.4
+/** A digit, or more than five words. */
+const IMPLAUSIBLE_NAME = /\d|^(?:\S+ ){5}/
 
 function hasClearDot({ characters }: TextLine): boolean {
   return characters.some(
@@ -27,7 +29,10 @@ function decodeValue({ spans, field }: Segment, page: Page | null): ExtractedCel
 function decodeSegment(segment: Segment, page: Page | null): ExtractedCell {
   const cell = decodeValue(segment, page)
   if (segment.isUnassigned) return flagCell(cell, "unassignedText")
-  return segment.confidence < MIN_ASSIGNMENT_CONFIDENCE ? flagCell(cell, "uncertainLayout") : cell
+  const isDoubtful =
+    segment.confidence < MIN_ASSIGNMENT_CONFIDENCE ||
+    (segment.field === "name" && IMPLAUSIBLE_NAME.test(cell.text))
+  return isDoubtful ? flagCell(cell, "uncertainLayout") : cell
 }
 
 /** Maps the index of each item to its quantity: "2 poleras" or "poleras x2", whichever is closer. */

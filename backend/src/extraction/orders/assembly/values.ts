@@ -2,7 +2,7 @@ import { sortBy, uniqBy } from "es-toolkit"
 import { createCell, flagCell } from "../../cell.ts"
 import type { ExtractedCell } from "../../types.ts"
 import type { Entry, Order, OrderField } from "../types.ts"
-import { combineCells, getComparisonKey, joinCells } from "./cells.ts"
+import { combineCells, getValueKey, joinCells } from "./cells.ts"
 
 export interface ResolvedValue {
   cell: ExtractedCell
@@ -42,9 +42,9 @@ function selectValue(entries: readonly Entry[], isChat: boolean): ResolvedValue 
   ])
   const [cell = createCell(), ...surplus] = uniqBy(
     ranked.map((entry) => entry.cell),
-    getComparisonKey,
+    getValueKey,
   )
-  const rivals = entries.filter((entry) => getComparisonKey(entry.cell) !== getComparisonKey(cell))
+  const rivals = entries.filter((entry) => getValueKey(entry.cell) !== getValueKey(cell))
   const selected = {
     ...cell,
     alternatives: [...rivals.slice(-1).map((entry) => entry.cell.text), ...cell.alternatives],
@@ -74,6 +74,7 @@ function amendAddress(address: ExtractedCell, { cell, isCorrection }: Entry): Ex
   return flagCell({ ...amended, alternatives: [address.text] }, "corrected")
 }
 
+/** An address that still lacks its street or its number afterwards is flagged. */
 function joinAddressParts(entries: readonly Entry[]): Entry[] {
   const addresses: Entry[] = []
   for (const entry of entries) {
@@ -84,7 +85,9 @@ function joinAddressParts(entries: readonly Entry[]): Entry[] {
     if (isPart) previous.cell = amendAddress(previous.cell, entry)
     else addresses.push({ ...entry })
   }
-  return addresses
+  return addresses.map((entry) =>
+    isAddressPart(entry.cell) ? { ...entry, cell: flagCell(entry.cell, "uncertainLayout") } : entry,
+  )
 }
 
 function removeCapital(entries: readonly Entry[]): readonly Entry[] {

@@ -2,12 +2,12 @@ import { partition } from "es-toolkit"
 import { foldText } from "../../../domain/text.ts"
 import { getMedian } from "../../statistics.ts"
 import type { Page, TextLine } from "../../types.ts"
-import { getContentLines, hasStatusBar, TITLE_BAR_BOTTOM } from "../layout/interfaceText.ts"
 import { getRowText, getRuns, getTextHeight, groupRows, type TextRow } from "../layout/rows.ts"
 import type { TextRun } from "../types.ts"
 import { removeBankDetails } from "./bankDetails.ts"
-import { getBackgroundColor, getChroma, getColorDistance } from "./colors.ts"
+import { getBackgroundColor, getColorDistance, hasColoredBackground } from "./colors.ts"
 import { hasTimestamp, removeTimestamps } from "./timestamps.ts"
+import { splitTitleBar } from "./titleBar.ts"
 
 export interface ChatLayout {
   /** The contact's name or phone in the title bar. */
@@ -16,14 +16,11 @@ export interface ChatLayout {
   outgoing: TextRun[]
 }
 
-const PRESENCE_TEXT =
-  /^(?:en ?linea|online|ult\W{0,2}(?:ima )?vez|last seen|escribiendo|typing|activ[oae]\b|toca (?:aqui|para)|tap (?:here|for)|cuenta de empresa|business (?:account|chat)|chat (?:comercial|de negocios))/
 const COMPOSER_TEXT =
   /^\W{0,3}(?:(?:escribe|escribir|envia|enviar|type)(?: un| a)? )?(?:mensaje|message)\W{0,6}$|^q ?w ?e ?r ?t ?y/
 const QUOTE_AUTHOR_TEXT = /^(?:tu|you)$/
 
 const MIN_SIGNAL_COUNT = 2
-const MIN_OUTGOING_CHROMA = 28
 const MAX_FLAT_COLOR_DISTANCE = 4
 // In screen widths.
 const MIN_INDENT = 0.12
@@ -35,12 +32,8 @@ const MAX_INCOMING_INDENT = 2.2
 const MAX_QUOTE_MISALIGNMENT = 0.3
 const MIN_BUBBLE_PITCH = 1.8
 
-function isColored(row: Pick<TextRow, "box">, page: Page): boolean {
-  return getChroma(getBackgroundColor(page.raster, row.box)) >= MIN_OUTGOING_CHROMA
-}
-
-function isOutgoingBubble(row: Pick<TextRow, "box">, page: Page): boolean {
-  return row.box.left > MIN_INDENT * page.width && isColored(row, page)
+function isOutgoingBubble(row: TextRow, page: Page): boolean {
+  return row.box.left > MIN_INDENT * page.width && hasColoredBackground(page.raster, row.box)
 }
 
 /** True when `rows` share one flat background that differs from the screen's right margin. */
@@ -60,26 +53,6 @@ function areInBubbles(rows: readonly TextRow[], { raster, width }: Page): boolea
       )
     })
   )
-}
-
-function splitTitleBar(page: Page) {
-  const lines = getContentLines(page)
-  const topLines = lines.filter(
-    ({ box, text }) => box.bottom < TITLE_BAR_BOTTOM * page.width && text.length > 2,
-  )
-  const presence = topLines.find(({ text }) => PRESENCE_TEXT.test(foldText(text)))
-  const first = topLines.at(0)
-  const hasTitleBar = presence !== undefined || hasStatusBar(page)
-  const margin = Math.min(...lines.map(({ box }) => box.left))
-  const looksLikeTitle =
-    first && first.box.left > margin + getTextHeight(lines) && !isColored(first, page)
-  const title = first !== presence && (hasTitleBar || looksLikeTitle) ? first : undefined
-  const bottom = (presence ?? title)?.box.bottom ?? -Infinity
-  return {
-    title,
-    hasPresence: presence !== undefined,
-    body: lines.filter(({ box }) => box.top > bottom),
-  }
 }
 
 function getLeftMargin(rows: readonly TextRow[]): number {
@@ -127,7 +100,7 @@ export function detectChat(page: Page): ChatLayout | undefined {
   const hasOutgoingBubbles =
     outgoingRows.length > 0 &&
     incomingRows.length > 0 &&
-    !incomingRows.some((row) => isColored(row, page))
+    !incomingRows.some((row) => hasColoredBackground(page.raster, row.box))
   const signals = [
     hasPresence,
     composer,

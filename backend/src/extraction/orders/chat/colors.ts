@@ -7,6 +7,7 @@ type Color = number[]
 const CHANNEL_COUNT = 3
 const EDGE_SAMPLE_COUNT = 9
 const INK_SAMPLE_COUNT = 24
+const MIN_COLORED_CHROMA = 28
 
 function getPixel({ data, width, height, scale }: PageRaster, x: number, y: number): Color {
   const row = clamp(Math.round(y * scale), 0, height - 1)
@@ -34,6 +35,11 @@ export function getBackgroundColor(raster: PageRaster, box: Box): Color {
     getPixel(raster, x, box.bottom),
   ])
   return range(CHANNEL_COUNT).map((channel) => getMedian(pixels.map((pixel) => pixel[channel])))
+}
+
+/** Outgoing bubbles are green, blue or purple; incoming ones are white or grey. */
+export function hasColoredBackground(raster: PageRaster, box: Box): boolean {
+  return getChroma(getBackgroundColor(raster, box)) >= MIN_COLORED_CHROMA
 }
 
 /** The colour in `box` that is furthest from its background, and how far. */
