@@ -20,6 +20,8 @@ export default defineConfig({
         test: {
           name: "integration",
           include: [INTEGRATION_TESTS],
+          // Child processes inherit this, and run TypeScript with it.
+          execArgv: ["--import", "tsx"],
           globalSetup: "test/globalSetup.ts",
           expect: { poll: { timeout: 30_000, interval: 25 } },
         },

@@ -7,9 +7,9 @@ import supertest from "supertest"
 import { PRODUCT_IDS } from "../src/domain/plans.ts"
 import { runMain } from "../src/lib/operatorError.ts"
 import { createApiClient } from "../test/apiClient.ts"
-import { ORDER_PHOTO } from "../test/fixtures/index.ts"
+import { HEIC_TABLE, ORDER_PHOTO } from "../test/fixtures/index.ts"
 import { publishForm } from "../test/formRequests.ts"
-import { getScansUsed, uploadAndExtract } from "../test/scanRequests.ts"
+import { getScansUsed, uploadAndExtract, uploadScan } from "../test/scanRequests.ts"
 import { spawnServerProcess } from "../test/serverProcess.ts"
 import { startSmtpServer, type SmtpServer } from "../test/smtpServer.ts"
 import { createTestEnvironment } from "../test/testConfig.ts"
@@ -54,6 +54,7 @@ async function checkApi(baseUrl: string, smtp: SmtpServer): Promise<void> {
   const api = createApiClient(baseUrl, session.body.token)
   assert.equal((await uploadAndExtract({ api }, { images: [ORDER_PHOTO] })).status, 200)
   assert.equal(await getScansUsed({ api }), 1)
+  await uploadScan({ api }, { images: [HEIC_TABLE] })
   await api
     .post("/orders/parse")
     .send({ text: "Ana Rojas, +56 9 1234 5678, 2 poleras" })

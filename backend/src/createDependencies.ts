@@ -2,11 +2,14 @@ import type { ApiConfig, WorkerConfig } from "./config.ts"
 import { createDatabase } from "./db/database.ts"
 import type { AppDependencies, StorageDependencies } from "./dependencies.ts"
 import { createSmtpMailer } from "./email/smtpMailer.ts"
-import { extractOrdersFromText, sanitizeImage } from "./extraction/index.ts"
 import { createLogger } from "./lib/logger.ts"
 import { rejectingReceiptVerifier } from "./services/plans/receiptVerifier.ts"
 import { createMediaStore } from "./services/scans/mediaStore.ts"
 import { ScanWatcher } from "./services/scans/scanWatcher.ts"
+import { createExtractionPool } from "./subprocess/extractionPool.ts"
+
+/** More than one, so that a slow HEIC upload does not delay every other. */
+const MAX_DECODING_PROCESS_COUNT = 2
 
 export function createStorageDependencies(config: WorkerConfig): StorageDependencies {
   const logger = createLogger(config.LOG_LEVEL)
@@ -19,6 +22,10 @@ export function createStorageDependencies(config: WorkerConfig): StorageDependen
 
 export function createAppDependencies(config: ApiConfig): AppDependencies {
   const storage = createStorageDependencies(config)
+  const { sanitizeImage, extractOrdersFromText } = createExtractionPool({
+    logger: storage.logger,
+    maxProcessCount: MAX_DECODING_PROCESS_COUNT,
+  })
   return {
     ...storage,
     config,

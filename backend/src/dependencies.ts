@@ -20,7 +20,7 @@ export interface AppDependencies extends StorageDependencies {
   receiptVerifier: ReceiptVerifier
   scanWatcher: ScanWatcher
   sanitizeImage: (image: Buffer) => Promise<SanitizedImage>
-  extractOrdersFromText: (text: string) => ExtractedTable
+  extractOrdersFromText: (text: string) => Promise<ExtractedTable>
 }
 
 export interface WorkerDependencies extends StorageDependencies {

@@ -1,17 +1,22 @@
 import { loadWorkerConfig } from "./config.ts"
 import { createStorageDependencies } from "./createDependencies.ts"
 import { assertDatabaseMigrated } from "./db/migrate.ts"
-import { createExtractionEngine, mergeExtractions } from "./extraction/index.ts"
+import { mergeExtractions } from "./extraction/index.ts"
 import { startJobRunner } from "./jobs/jobRunner.ts"
 import { runMain } from "./lib/operatorError.ts"
 import { waitForShutdownSignal } from "./lib/shutdown.ts"
+import { createExtractionPool } from "./subprocess/extractionPool.ts"
 
 await runMain(async () => {
   const config = loadWorkerConfig()
   await assertDatabaseMigrated(config.DATABASE_URL)
   const storage = createStorageDependencies(config)
-  const engine = await createExtractionEngine({ threadCount: config.EXTRACTION_THREAD_COUNT })
-  const extractImage = engine.extractImage.bind(engine)
+  const { loadEngine, extractImage } = createExtractionPool({
+    logger: storage.logger,
+    maxProcessCount: 1,
+    threadCount: config.EXTRACTION_THREAD_COUNT,
+  })
+  await loadEngine()
   const runner = startJobRunner({ ...storage, extractImage, mergeExtractions })
   storage.logger.info("Worker started")
 

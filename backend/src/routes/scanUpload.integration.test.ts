@@ -1,13 +1,17 @@
 import sharp from "sharp"
-import { describe, expect, it } from "vitest"
+import { describe, expect, it, vi } from "vitest"
 import { expectError } from "../../test/expectError.ts"
 import { createBlankImage } from "../../test/factories.ts"
+import { HEIC_TABLE } from "../../test/fixtures/index.ts"
 import { runInParallel } from "../../test/runInParallel.ts"
 import { BLANK_IMAGE, getScansUsed, requestUpload, uploadScan } from "../../test/scanRequests.ts"
 import { listMediaPaths } from "../../test/storageInspection.ts"
 import { setUpTestServer } from "../../test/testServer.ts"
 import { scans } from "../db/schema/scans.ts"
 import { MAX_IMAGE_BYTES } from "../domain/limits.ts"
+
+// Fails any HEIC upload that is decoded in this process, where it would block the event loop.
+vi.mock("heic-decode", () => ({}))
 
 const server = setUpTestServer()
 const id = "0b0c6a52-5d4c-4f0e-9d3b-0d6f1f6f7a11"
@@ -106,6 +110,13 @@ describe("GET /scans/:id/images/:index", () => {
 
     const { width, height, exif } = await sharp(body).metadata()
     expect({ width, height, exif }).toEqual({ width: 48, height: 64, exif: undefined })
+  })
+
+  it("serves a HEIC upload as JPEG", async () => {
+    const seller = await server.createSeller()
+    await uploadScan(seller, { id, images: [HEIC_TABLE] })
+    const { body } = await seller.api.get(`/scans/${id}/images/0`)
+    expect(await sharp(body).metadata()).toMatchObject({ format: "jpeg", width: 920, height: 690 })
   })
 
   it("answers 404 for an index beyond the batch", async () => {

@@ -3,11 +3,12 @@ import { scanImages, scans } from "../../db/schema/scans.ts"
 import type { WorkerDependencies } from "../../dependencies.ts"
 import { ExtractionError, type ExtractionMode } from "../../extraction/index.ts"
 import { extractedTableSchema } from "../../schemas/extraction.schemas.ts"
+import { TaskTimeoutError } from "../../subprocess/processPool.ts"
 import { completeImage, UNFINISHED_IMAGE_STATUSES, type ImageOutcome } from "./completeImage.ts"
 import { withHeartbeat } from "./heartbeats.ts"
 import { matchImage, matchScan, type ImageKey } from "./scanKeys.ts"
 
-/** An invalid reply is retried once. */
+/** An invalid reply or a crash is retried once. A timeout is not, since it would recur. */
 const MAX_REPLY_ATTEMPTS = 2
 /** Stops an image that crashes its worker from being handed to workers indefinitely. */
 const MAX_WORKER_ATTEMPTS = 3
@@ -51,6 +52,7 @@ async function runEngine(
     } catch (err) {
       if (err instanceof ExtractionError) return { errorCode: err.code }
       logger.error({ err, ...key, attempt }, "Extraction failed")
+      if (err instanceof TaskTimeoutError) break
     }
   }
   return { errorCode: "extraction_failed" }
