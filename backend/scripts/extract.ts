@@ -1,6 +1,7 @@
 // Runs the extraction pipeline on image files and prints one JSON line for each.
 import { readFile } from "node:fs/promises"
 import { parseArgs } from "node:util"
+import { assertWithinByteLimit } from "../src/extraction/image/sanitizeImage.ts"
 import { createExtractionEngine, type ExtractedTable } from "../src/extraction/index.ts"
 import { exitWithUsage, resolveArgumentPath } from "./commandLine.ts"
 
@@ -32,7 +33,9 @@ const engine = await createExtractionEngine()
 for (const file of files) {
   try {
     const startTime = performance.now()
-    const table = await engine.extractImage(await readFile(resolveArgumentPath(file)), mode, 0)
+    const image = await readFile(resolveArgumentPath(file))
+    assertWithinByteLimit(image)
+    const table = await engine.extractImage(image, mode, 0)
     const durationMs = Math.round(performance.now() - startTime)
     printResult({ file, ...formatTable(table), durationMs })
   } catch (error) {

@@ -1,5 +1,5 @@
 import sharp, { type Metadata, type Sharp } from "sharp"
-import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from "../../domain/limits.ts"
+import { MAX_IMAGE_PIXELS } from "../../domain/limits.ts"
 import { ExtractionError } from "../extractionError.ts"
 import { MAX_LEVEL, type Size } from "./bitmap.ts"
 
@@ -28,10 +28,6 @@ async function readMetadata(image: Buffer): Promise<Metadata> {
 }
 
 async function validateImage(image: Buffer): Promise<Metadata> {
-  if (image.length > MAX_IMAGE_BYTES) {
-    const message = `Image has ${image.length} bytes; the limit is ${MAX_IMAGE_BYTES}`
-    throw new ExtractionError("image_too_large", message)
-  }
   const metadata = await readMetadata(image)
   const { format, width, height } = metadata
   if (!SUPPORTED_FORMATS.has(format)) {
