@@ -21,6 +21,13 @@ describe("loadApiConfig", () => {
     expect(loadConfig).not.toThrow("hunter2")
   })
 
+  it("uses the default of a variable that is empty", () => {
+    expect(loadApiConfig({ ...environment, PORT: "", LOG_LEVEL: "" })).toMatchObject({
+      PORT: 4000,
+      LOG_LEVEL: "info",
+    })
+  })
+
   it("removes the trailing slash of PUBLIC_URL", () => {
     const config = loadApiConfig({ ...environment, PUBLIC_URL: "https://anotao.test/" })
     expect(config.PUBLIC_URL).toBe("https://anotao.test")

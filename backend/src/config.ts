@@ -1,4 +1,5 @@
 import { resolve } from "node:path"
+import { pickBy } from "es-toolkit"
 import { z } from "zod"
 import { OperatorError } from "./lib/operatorError.ts"
 
@@ -36,7 +37,8 @@ type Environment = Record<string, string | undefined>
 
 function createConfigLoader<Config>(schema: z.ZodType<Config>) {
   return (environment: Environment = process.env): Config => {
-    const result = schema.safeParse(environment)
+    // An empty variable, such as `PORT=` in an environment file, counts as not set.
+    const result = schema.safeParse(pickBy(environment, Boolean))
     if (result.success) return result.data
     const problems = result.error.issues.map(({ path, message }) => {
       const name = String(path[0])
