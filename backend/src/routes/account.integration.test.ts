@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest"
 import { createApiClient } from "../../test/apiClient.ts"
 import { expectError } from "../../test/expectError.ts"
+import { runInParallel } from "../../test/runInParallel.ts"
 import { setUpTestServer } from "../../test/testServer.ts"
 
 const server = setUpTestServer()
@@ -50,6 +51,14 @@ describe("PUT /account/password", () => {
       ),
     )
     expect(responses.map(({ status }) => status)).toEqual([401, 401, 200])
+  })
+
+  it("accepts one of two parallel changes, which revokes the other's token", async () => {
+    const { api } = await server.createSeller({ password: currentPassword })
+    const responses = await runInParallel(2, (index) =>
+      api.put("/account/password").send({ currentPassword, newPassword: `password ${index}` }),
+    )
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401])
   })
 
   it.each([undefined, "wrong password"])("refuses currentPassword %j", async (password) => {

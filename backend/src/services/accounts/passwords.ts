@@ -71,7 +71,10 @@ export async function changePassword(
     }
   }
   const passwordHash = await hashPassword(newPassword)
-  return withLockedUser(dependencies.database, user.id, async (transaction) => {
+  return withLockedUser(dependencies.database, user.id, async (transaction, lockedUser) => {
+    if (lockedUser.user.passwordHash !== user.passwordHash) {
+      throw new ApiError("unauthorized", "A parallel password change has revoked the bearer token.")
+    }
     await transaction.update(users).set({ passwordHash }).where(eq(users.id, user.id))
     await revokeUserSessions(transaction, user.id)
     await deleteRateLimits(transaction, user.email)
