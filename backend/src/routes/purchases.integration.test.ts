@@ -76,6 +76,20 @@ it("keeps this month's scan count when a receipt is restored", async () => {
   expect(await getScansUsed(seller)).toBe(120)
 })
 
+it("resets the scans on the day of a resubscription, not of the lapsed subscription", async () => {
+  const seller = await server.createSeller()
+  const lapsedPurchase = createPurchase({
+    transactionId: "t-1",
+    purchasedAt: new Date("2024-01-05T12:00:00Z"),
+    expiresAt: new Date("2024-02-05T12:00:00Z"),
+  })
+  await server.database.insert(purchases).values({ ...lapsedPurchase, userId: seller.user.id })
+
+  await sendVerifiedReceipt(seller, { purchasedAt: new Date("2024-06-20T12:00:00Z") })
+
+  expect((await seller.api.get("/usage")).body.scansResetAt).toContain("-20T12:00")
+})
+
 it("upgrades pro to max within the same subscription", async () => {
   const seller = await server.createSeller()
   await sendVerifiedReceipt(seller)

@@ -30,7 +30,7 @@ async function recordPurchase(
   userId: string,
   purchase: VerifiedPurchase,
 ): Promise<void> {
-  const { transactionId, productId, expiresAt } = purchase
+  const { transactionId, productId, purchasedAt, expiresAt } = purchase
   const hasTransactionId = eq(purchases.transactionId, transactionId)
   await transaction
     .insert(purchases)
@@ -43,10 +43,10 @@ async function recordPurchase(
       "The transaction of receipt is bound to another account.",
     )
   }
-  // A renewal or upgrade updates the row; the replay of an older receipt does not.
+  // A renewal, upgrade or resubscription updates the row; the replay of an older receipt does not.
   await transaction
     .update(purchases)
-    .set({ productId, expiresAt })
+    .set({ productId, purchasedAt, expiresAt })
     .where(and(hasTransactionId, lte(purchases.expiresAt, expiresAt)))
 }
 
