@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller"
 import { Portal } from "react-native-paper"
@@ -25,8 +25,9 @@ interface SheetProps {
   children?: ReactNode
 }
 
-/** A bottom sheet above every screen and the keyboard. Render it while it should be open. */
+/** A bottom sheet above every screen. It closes the keyboard. Render it while it should be open. */
 export function Sheet(props: SheetProps) {
+  useEffect(() => Keyboard.dismiss(), [])
   return (
     <Portal>
       <SheetPanel {...props} />

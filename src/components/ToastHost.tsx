@@ -1,4 +1,5 @@
 import { Pressable, View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message"
 import type { ToastContent } from "@/services/toast"
@@ -49,5 +50,8 @@ const config: ToastConfig = { success: renderToast, error: renderToast, info: re
 
 export function ToastHost() {
   const insets = useSafeAreaInsets()
-  return <Toast config={config} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState((state) => state.height)
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET
+  return <Toast config={config} position="bottom" bottomOffset={bottomOffset} />
 }

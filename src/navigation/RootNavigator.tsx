@@ -27,6 +27,9 @@ declare module "@react-navigation/core" {
   interface RootNavigator extends RootStack {}
 }
 
+/** From iOS 26, a rightward drag anywhere goes back. These screens keep only the edge swipe. */
+const DRAG_SCREEN_OPTIONS = { fullScreenGestureEnabled: false }
+
 export function RootNavigator() {
   const isSignedIn = useUser() !== null
 
@@ -44,14 +47,18 @@ export function RootNavigator() {
       {isSignedIn ? (
         <>
           <Stack.Screen name="Capture" component={CaptureScreen} />
-          <Stack.Screen name="Crop" component={CropScreen} />
+          <Stack.Screen name="Crop" component={CropScreen} options={DRAG_SCREEN_OPTIONS} />
           <Stack.Screen name="PasteOrder" component={PasteOrderScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
 
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Customer" component={CustomerScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={DRAG_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="FormBuilder" component={FormBuilderScreen} />
           <Stack.Screen name="FormDetail" component={FormDetailScreen} />
           <Stack.Screen name="Submissions" component={SubmissionsScreen} />

@@ -1,6 +1,6 @@
 import type { Column, Row } from "@domain/tables"
 import { Fragment, useCallback, useMemo, useState, type ReactElement } from "react"
-import { Animated } from "react-native"
+import { Animated, useWindowDimensions } from "react-native"
 import { RecyclingList } from "../RecyclingList"
 import { GridHeader } from "./GridHeader"
 import { GridRow, type RowHandlers } from "./GridRow"
@@ -42,7 +42,8 @@ export function DataGrid({
   onColumnPress,
   onEndReached,
 }: DataGridProps) {
-  const [viewportWidth, setViewportWidth] = useState(0)
+  // A phone can draw a frame before `onLayout` reports the actual width.
+  const [viewportWidth, setViewportWidth] = useState(useWindowDimensions().width)
   const [scrollX] = useState(() => new Animated.Value(0))
   const maxRowNumber = hasRowNumbers ? (rowNumbers?.size ?? rows.length) : undefined
   const layout = useGridLayout({ columns, rows, maxRowNumber, minWidth: viewportWidth })

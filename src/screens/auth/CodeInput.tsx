@@ -28,7 +28,6 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
       <TextInput
         aria-label={t("auth.code")}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}

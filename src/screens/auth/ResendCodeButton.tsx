@@ -5,6 +5,7 @@ import { showErrorToast, showToast } from "@/services/toast"
 import { useCodeRequest } from "./useCodeRequest"
 
 const RESEND_DELAY_SECONDS = 30
+const SECOND_MS = 1000
 
 export function ResendCodeButton({ email }: { email: string }) {
   const { t } = useTranslation()
@@ -14,7 +15,12 @@ export function ResendCodeButton({ email }: { email: string }) {
 
   useEffect(() => {
     if (!isWaiting) return
-    const intervalId = setInterval(() => setRemainingSeconds((seconds) => seconds - 1), 1000)
+    // Timers pause while the seller is in the mail app, so the countdown reads the clock.
+    const startTime = Date.now()
+    const intervalId = setInterval(() => {
+      const elapsedSeconds = Math.round((Date.now() - startTime) / SECOND_MS)
+      setRemainingSeconds(RESEND_DELAY_SECONDS - elapsedSeconds)
+    }, SECOND_MS)
     return () => clearInterval(intervalId)
   }, [isWaiting])
 

@@ -69,7 +69,8 @@ function CellEditor({
 
   // The system can kill the app while the seller is copying a detail from a chat.
   const handleAppStateChange = useEffectEvent((state: string) => {
-    if (state === "background") storeText()
+    // The iOS app switcher reports "inactive", and can kill the app from there.
+    if (state !== "active") storeText()
   })
   useEffect(() => {
     const subscription = AppState.addEventListener("change", handleAppStateChange)

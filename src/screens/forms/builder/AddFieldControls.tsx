@@ -4,7 +4,7 @@ import { COLUMN_ROLES } from "@domain/tables"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { Keyboard, View } from "react-native"
+import { View } from "react-native"
 import { ActionSheet } from "@/components/ActionSheet"
 import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
@@ -31,18 +31,13 @@ export function AddFieldControls({ onAdd }: { onAdd: (field: FormField) => void 
   }
   const unusedRoles = COLUMN_ROLES.filter((role) => !fieldRoles.includes(role))
 
-  function chooseType() {
-    Keyboard.dismiss()
-    setIsChoosingType(true)
-  }
-
   return (
     <>
       <Button
         variant="tonal"
         icon="plus"
         label={t("forms.builder.addField")}
-        onPress={chooseType}
+        onPress={() => setIsChoosingType(true)}
       />
       {unusedRoles.length > 0 && (
         <View role="group" aria-label={t("forms.builder.commonFields")} className="mt-3">

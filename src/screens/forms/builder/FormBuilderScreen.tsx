@@ -52,7 +52,6 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<"FormBuilde
   }
 
   function openPreview() {
-    Keyboard.dismiss()
     setPreviewContent(normalizeFormContent(form.getValues()))
   }
 
