@@ -2,6 +2,7 @@ import type { Column, ColumnKind, Row } from "@domain/tables"
 import { setCellText } from "./cellOperations"
 import { getCellText, getKindForRole } from "./columnRoles"
 import { clearFlag } from "./flags"
+import { moveItem } from "./moveItem"
 import type { TableContent } from "./tableContent"
 import { assertWithinLimit } from "./tableLimits"
 
@@ -27,9 +28,7 @@ export function addColumn(columns: Column[], { name, kind, role }: ColumnSetting
 }
 
 export function moveColumn(columns: Column[], fromIndex: number, toIndex: number): Column[] {
-  const reordered = columns.filter((_, index) => index !== fromIndex)
-  reordered.splice(toIndex, 0, columns[fromIndex])
-  return renumberColumns(reordered)
+  return renumberColumns(moveItem(columns, fromIndex, toIndex))
 }
 
 /** Applies the rules of the column's new kind. A cell that awaits review for another cause is left. */

@@ -3,14 +3,13 @@ import type { Column, ColumnRole, Row } from "@domain/tables"
 import { findColumnByRole, getCellText } from "./columnRoles"
 import { groupBy } from "./groupBy"
 import { formatOrderItems } from "./orderItems"
-import { compareKeys, getSortKey } from "./sortRows"
+import { compareKeys, getSortKey, LAST_SORT_KEY } from "./sortRows"
 
 export interface DistrictGroup {
   name: string
   rows: Row[]
 }
 
-const LAST_SORT_KEY = "\uffff"
 const DELIVERY_ROLES: ColumnRole[] = ["name", "phone", "address", "products", "quantity", "notes"]
 
 /**

@@ -1,6 +1,5 @@
 import fc from "fast-check"
 import {
-  fitSize,
   getPixelCrop,
   MIN_CROP_FRACTION,
   moveCrop,
@@ -36,12 +35,6 @@ test("an edge stops before it meets the opposite edge", () => {
 
 test("a moved crop stops at the image's border and keeps its size", () => {
   expect(moveCrop(TOP_LEFT_CROP, 5, -5)).toEqual({ left: 0.5, top: 0, right: 1, bottom: 0.25 })
-})
-
-test("a fitted size keeps its aspect ratio", () => {
-  const size = fitSize({ width: 3000, height: 4000 }, { width: 300, height: 800 })
-
-  expect(size).toEqual({ width: 300, height: 400 })
 })
 
 test("a pixel crop never exceeds the image", () => {

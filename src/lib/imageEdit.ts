@@ -1,3 +1,6 @@
+import { clamp } from "./numbers"
+import type { Size } from "./size"
+
 /** Edge positions in fractions of the rotated image's width and height. */
 export interface CropRect {
   left: number
@@ -8,11 +11,6 @@ export interface CropRect {
 
 export type CropEdge = keyof CropRect
 
-export interface Size {
-  width: number
-  height: number
-}
-
 export interface ImageEdit {
   /** Clockwise degrees, a multiple of 90, applied before `crop`. */
   rotation: number
@@ -22,21 +20,8 @@ export interface ImageEdit {
 export const MIN_CROP_FRACTION = 0.08
 export const NO_EDIT: ImageEdit = { rotation: 0, crop: { left: 0, top: 0, right: 1, bottom: 1 } }
 
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value))
-}
-
 export function isEdited({ rotation, crop }: ImageEdit): boolean {
   return rotation !== 0 || crop.right - crop.left < 1 || crop.bottom - crop.top < 1
-}
-
-export function getRotatedSize({ width, height }: Size, rotation: number): Size {
-  return rotation % 180 === 0 ? { width, height } : { width: height, height: width }
-}
-
-export function fitSize(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height)
-  return { width: size.width * scale, height: size.height * scale }
 }
 
 /** Turns the image a quarter clockwise. The crop keeps the same content. */

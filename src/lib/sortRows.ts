@@ -5,6 +5,8 @@ import { parseNumber } from "./numbers"
 export type SortDirection = "ascending" | "descending"
 
 const PADDED_DIGIT_COUNT = 15
+/** Sorts after every result of `getSortKey`. */
+export const LAST_SORT_KEY = "\uffff"
 
 /**
  * Returns a key whose code-unit order is Spanish order: case and accents are ignored, ñ follows n,

@@ -1,10 +1,6 @@
 import type { CellSource } from "@domain/tables"
 import { clamp } from "./numbers"
-
-export interface Size {
-  width: number
-  height: number
-}
+import { getRotatedSize, type Size } from "./size"
 
 interface Rectangle extends Size {
   left: number
@@ -16,11 +12,6 @@ const MAX_CELL_SHARE = { width: 0.82, height: 0.62 }
 /** In viewport widths per image width. */
 const MAX_ZOOM = 1.75
 
-/** Returns the size after a rotation, which is also the size before it. */
-export function rotateSize({ width, height }: Size, rotation: CellSource["rotation"]): Size {
-  return rotation % 180 === 0 ? { width, height } : { width: height, height: width }
-}
-
 /** Returns the cell's box in fractions of the image after its clockwise rotation. */
 export function getUprightBox(source: CellSource): Rectangle {
   const right = 1 - source.x - source.width
@@ -31,7 +22,7 @@ export function getUprightBox(source: CellSource): Rectangle {
     180: { left: right, top: bottom },
     270: { left: source.y, top: right },
   }
-  return { ...origins[source.rotation], ...rotateSize(source, source.rotation) }
+  return { ...origins[source.rotation], ...getRotatedSize(source, source.rotation) }
 }
 
 /** Centres `fraction` of the image in the viewport, without leaving a gap at either edge. */

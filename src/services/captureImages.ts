@@ -1,5 +1,6 @@
 import type { ErrorCode } from "@domain/errorCodes"
-import { NO_EDIT, type ImageEdit, type Size } from "@/lib/imageEdit"
+import { NO_EDIT, type ImageEdit } from "@/lib/imageEdit"
+import type { Size } from "@/lib/size"
 import { getAdapters } from "./adapters/registry"
 import type { PickedImage } from "./adapters/types"
 import { createId } from "./createId"

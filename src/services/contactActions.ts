@@ -30,3 +30,7 @@ export function copyText(text: string): Promise<void> {
     showErrorToast,
   )
 }
+
+export function shareText(text: string): Promise<void> {
+  return getAdapters().sharing.shareText(text).catch(showErrorToast)
+}

@@ -5,7 +5,8 @@ import {
   type ImageRef,
   type SaveOptions,
 } from "expo-image-manipulator"
-import { getPixelCrop, getRotatedSize, isEdited, type ImageEdit, type Size } from "@/lib/imageEdit"
+import { getPixelCrop, isEdited, type ImageEdit } from "@/lib/imageEdit"
+import { getRotatedSize, type Size } from "@/lib/size"
 import { getAdapters } from "./adapters/registry"
 
 const MAX_UPLOAD_BYTES = 4 * 1024 * 1024

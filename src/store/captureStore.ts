@@ -1,6 +1,7 @@
 import { MAX_IMAGES_PER_SCAN } from "@domain/limits"
 import { create } from "zustand"
 import type { ImageEdit } from "@/lib/imageEdit"
+import { moveItem } from "@/lib/moveItem"
 import { getAdapters } from "@/services/adapters/registry"
 import type { PhotoSource, PickedImage } from "@/services/adapters/types"
 import {
@@ -90,11 +91,7 @@ export function removeImage(mode: ScanMode, imageId: string): Promise<void> {
 }
 
 export function moveImage(mode: ScanMode, fromIndex: number, toIndex: number): Promise<void> {
-  return updateImages(mode, (images) => {
-    const reordered = images.filter((_, index) => index !== fromIndex)
-    reordered.splice(toIndex, 0, images[fromIndex])
-    return reordered
-  })
+  return updateImages(mode, (images) => moveItem(images, fromIndex, toIndex))
 }
 
 export async function ensureScanId(mode: ScanMode): Promise<string> {

@@ -1,4 +1,5 @@
 import { jwtDecode } from "jwt-decode"
+import pLimit from "p-limit"
 import { create } from "zustand"
 import type { Session, User } from "@/services/accounts"
 import { getAdapters } from "@/services/adapters/registry"
@@ -22,14 +23,8 @@ export function useUser(): User | null {
   return useSessionStore((state) => state.user)
 }
 
-let lastTransition: Promise<unknown> = Promise.resolve()
-
 /** Runs opening and closing one at a time: a 401 can arrive while the stores are still loading. */
-function enqueueTransition(transition: () => Promise<void>): Promise<void> {
-  const result = lastTransition.then(transition)
-  lastTransition = Promise.allSettled([result])
-  return result
-}
+const enqueueTransition = pLimit(1)
 
 async function openSession({ token, user }: Session): Promise<void> {
   setApiSession({

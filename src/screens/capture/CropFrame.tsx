@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next"
 import { View, type ViewProps } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { useSharedValue } from "react-native-reanimated"
-import { moveCrop, resizeCrop, type CropEdge, type CropRect, type Size } from "@/lib/imageEdit"
+import { moveCrop, resizeCrop, type CropEdge, type CropRect } from "@/lib/imageEdit"
+import type { Size } from "@/lib/size"
 
 const HANDLE_SIZE = 44
 /** The frame extends this far around the image, because Android drops touches outside a parent. */

@@ -7,15 +7,8 @@ import { Button } from "@/components/Button"
 import { IconButton } from "@/components/IconButton"
 import { StackScreen } from "@/components/Screen"
 import { ScreenFooter } from "@/components/ScreenFooter"
-import {
-  fitSize,
-  getRotatedSize,
-  isEdited,
-  NO_EDIT,
-  rotateEdit,
-  type ImageEdit,
-  type Size,
-} from "@/lib/imageEdit"
+import { isEdited, NO_EDIT, rotateEdit, type ImageEdit } from "@/lib/imageEdit"
+import { fitSize, getRotatedSize, type Size } from "@/lib/size"
 import type { ScreenProps } from "@/navigation/routes"
 import type { SizedImage } from "@/services/imageProcessing"
 import { mutationKeys } from "@/services/queryKeys"

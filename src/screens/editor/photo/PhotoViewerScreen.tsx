@@ -1,10 +1,11 @@
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { fitContainer, ResumableZoom, type ResumableZoomRefType } from "react-native-zoom-toolkit"
+import { ResumableZoom, type ResumableZoomRefType } from "react-native-zoom-toolkit"
 import { IconButton } from "@/components/IconButton"
 import { StackScreen } from "@/components/Screen"
-import { getUprightBox, type Size } from "@/lib/sourceGeometry"
+import { fitSize, type Size } from "@/lib/size"
+import { getUprightBox } from "@/lib/sourceGeometry"
 import type { ScreenProps } from "@/navigation/routes"
 import { PhotoSpinner, PhotoUnavailable } from "./PhotoStatus"
 import { SourcePhoto } from "./SourcePhoto"
@@ -20,7 +21,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">) {
   const image = useSourceImage(source)
   const zoomRef = useRef<ResumableZoomRefType>(null)
   const [viewport, setViewport] = useState<Size>({ width: 1, height: 1 })
-  const size = fitContainer(image.uprightSize.width / image.uprightSize.height, viewport)
+  const size = fitSize(image.uprightSize, viewport)
 
   function zoomOnCell(factor: number): void {
     const box = getUprightBox(source)

@@ -1,8 +1,9 @@
 import type { CellSource } from "@domain/tables"
 import { Image } from "expo-image"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { getUprightBox, rotateSize, type Size } from "@/lib/sourceGeometry"
+import { Platform, View } from "react-native"
+import { getRotatedSize, type Size } from "@/lib/size"
+import { getUprightBox } from "@/lib/sourceGeometry"
 import { lightColors } from "@/theme/tokens"
 import type { SourceImage } from "./useSourceImage"
 
@@ -16,15 +17,17 @@ interface SourcePhotoProps extends Size {
 /** Draws a scanned image upright at the given size, with an outline around the cell's text. */
 export function SourcePhoto({ source, image, width, height }: SourcePhotoProps) {
   const { t } = useTranslation()
-  const storedSize = rotateSize({ width, height }, source.rotation)
+  const storedSize = getRotatedSize({ width, height }, source.rotation)
   const box = getUprightBox(source)
   return (
     <View style={{ width, height, opacity: image.isLoaded ? 1 : 0 }}>
       <Image
         {...image.imageProps}
         accessibilityLabel={t("editor.photo.label")}
-        // Any other fit decodes at the view's size, which blurs under zoom.
+        // A bitmap of the view's size blurs under zoom. With "fill", Android downscales only to its
+        // drawing limit, above which it would crash; iOS would downscale to the view's size.
         contentFit="fill"
+        allowDownscaling={Platform.OS === "android"}
         cachePolicy="memory-disk"
         draggable={false}
         style={{

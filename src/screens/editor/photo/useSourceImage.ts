@@ -1,7 +1,7 @@
 import type { CellSource } from "@domain/tables"
 import type { ImageLoadEventData } from "expo-image"
 import { useMemo, useState } from "react"
-import { rotateSize, type Size } from "@/lib/sourceGeometry"
+import { getRotatedSize, type Size } from "@/lib/size"
 import { apiClient, getAuthorizationHeaders } from "@/services/apiClient"
 
 /** Stands in for the image's size until it has loaded. */
@@ -27,7 +27,7 @@ export function useSourceImage({ scanId, imageIndex, rotation }: CellSource) {
   )
   return {
     imageProps,
-    uprightSize: rotateSize(size ?? PLACEHOLDER_SIZE, rotation),
+    uprightSize: getRotatedSize(size ?? PLACEHOLDER_SIZE, rotation),
     isLoaded: size !== undefined,
     hasFailed,
     retry: () => setHasFailed(false),

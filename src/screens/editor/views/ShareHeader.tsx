@@ -1,12 +1,7 @@
 import { View } from "react-native"
 import { Button } from "@/components/Button"
 import { Text } from "@/components/Text"
-import { getAdapters } from "@/services/adapters/registry"
-import { showErrorToast } from "@/services/toast"
-
-export function shareText(text: string): void {
-  getAdapters().sharing.shareText(text).catch(showErrorToast)
-}
+import { shareText } from "@/services/contactActions"
 
 interface ShareHeaderProps {
   title: string

@@ -4,10 +4,8 @@ import { Pressable, View } from "react-native"
 import { Button } from "@/components/Button"
 import { Card } from "@/components/Card"
 import { Text } from "@/components/Text"
-import { getAdapters } from "@/services/adapters/registry"
-import { copyText } from "@/services/contactActions"
+import { copyText, shareText } from "@/services/contactActions"
 import type { Form } from "@/services/forms"
-import { showErrorToast } from "@/services/toast"
 import { LinkQrCode } from "./LinkQrCode"
 import { QrCodeSheet } from "./QrCodeSheet"
 
@@ -16,10 +14,6 @@ const QR_CODE_SIZE = 112
 /** Drops the scheme, and separates the slug so that a line break does not fall inside it. */
 function splitLink({ url, slug }: Form): string[] {
   return [url.replace(/^https?:\/\//, "").slice(0, -slug.length), slug]
-}
-
-function shareLink({ title, url }: Form): void {
-  getAdapters().sharing.shareText(`${title}: ${url}`).catch(showErrorToast)
 }
 
 export function LinkCard({ form }: { form: Form }) {
@@ -60,7 +54,7 @@ export function LinkCard({ form }: { form: Form }) {
           icon="share-2"
           isCompact
           label={t("forms.detail.share")}
-          onPress={() => shareLink(form)}
+          onPress={() => shareText(`${form.title}: ${form.url}`)}
           className="grow"
         />
       </View>

@@ -1,0 +1,5 @@
+export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
+  const reordered = items.filter((_, index) => index !== fromIndex)
+  reordered.splice(toIndex, 0, items[fromIndex])
+  return reordered
+}
