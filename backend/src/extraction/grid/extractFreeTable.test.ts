@@ -159,6 +159,14 @@ describe("surroundings", () => {
     )
   })
 
+  it("leaves out a piece of the frame that reads as a digit", async () => {
+    const page = createDrawnPage(STOCK.map((line) => `|  ${line}`))
+    const { left, top } = page.lines[0].box
+    page.lines.unshift(createLineFromText("1", { left: left - 30, top }))
+    const { columns } = await extractFreeTable(page)
+    expect(columns.map(({ text }) => text)).toEqual(["Producto", "Cant", "Precio"])
+  })
+
   it("keeps a table's own numbering", async () => {
     const rows = await readDrawing(STOCK.map((line, index) => `${index || "N"}    ${line}`))
     expect(rows).toEqual(STOCK_ROWS.map((row, index) => `${index || "N"}|${row}`))

@@ -3,7 +3,7 @@ import { foldLetters } from "../../decoding/normalization.ts"
 
 /** A format is the column's rule when at least this many and this share of the others have it. */
 const MIN_RULE_COUNT = 3
-const MIN_RULE_SHARE = 0.8
+const MIN_RULE_SHARE = 0.6
 
 /** "$12.500" gives "$99.999". */
 function getExactFormat(text: string): string {
@@ -27,7 +27,7 @@ const FEATURES = [
 /** What the other cells of a column suggest about the cell whose first reading is `ownText`. */
 export interface ColumnProfile {
   getScore(text: string, ownText: string): number
-  /** Whether `text` departs from a numeric format that nearly all other cells have. */
+  /** Whether `text` departs from a numeric format that most other cells have. */
   breaksFormat(text: string): boolean
 }
 

@@ -1,11 +1,5 @@
 import { difference } from "es-toolkit"
-import {
-  getCenterX,
-  getCenterY,
-  getHeight,
-  getHorizontalOverlap,
-  getWidth,
-} from "../../geometry.ts"
+import { getCenterX, getCenterY, getHeight, getVerticalOverlap, getWidth } from "../../geometry.ts"
 import { getMedian, getQuantile } from "../../statistics.ts"
 import type { Box } from "../../types.ts"
 import { containsPosition } from "../intervals.ts"
