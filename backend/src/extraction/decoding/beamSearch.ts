@@ -3,9 +3,9 @@ import type { Lattice } from "./lattice.ts"
 
 const BEAM_WIDTH = 32
 /** A less probable symbol is never read, so no language model can override clear print. */
-const MIN_SYMBOL_PROBABILITY = 0.0001
+const MIN_SYMBOL_PROBABILITY = 0.0002
 /** Relative to the best prefix. */
-const MIN_PREFIX_PROBABILITY = 0.00001
+const MIN_PREFIX_PROBABILITY = 0.0002
 
 export interface Hypothesis {
   text: string

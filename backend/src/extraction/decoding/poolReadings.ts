@@ -5,10 +5,10 @@ import type { Reading } from "./readings.ts"
 /** Above 1 it flattens the posterior. */
 const TEMPERATURE = 1
 /** One recognizer cannot rule a value out by more than this factor. */
-const MIN_VIEW_PROBABILITY = 0.003
+const MIN_VIEW_PROBABILITY = 0.0005
 /** Of each further view, relative to the first. */
-const OTHER_VIEW_WEIGHT = 0.8
-const ADVANTAGE_GAIN = 0.5
+const OTHER_VIEW_WEIGHT = 0.9
+const ADVANTAGE_GAIN = 0.8
 const MAX_LOG_WEIGHT = 1.5
 const MIN_CANDIDATE_PROBABILITY = 0.001
 

@@ -28,7 +28,7 @@ export function getReadingScore(line: TextLine, text: string): number {
       Math.min(0, getLogLikelihood(lattice, expected) - getGreedyLogLikelihood(lattice)),
     )
   }
-  return Math.log(meanBy(createViewLattices(line), getLikelihoodRatio))
+  return Math.log(meanBy(createViewLattices([line]), getLikelihoodRatio))
 }
 
 /** The log-likelihood of `line` as a value of `kind`. Comparable across kinds for one line. */

@@ -14,11 +14,11 @@ import {
 } from "./phraseModel.ts"
 import { appendToContext, getSpellingProbability, SPELLING_SYMBOLS } from "./spellingModel.ts"
 
-const LANGUAGE_WEIGHT = 0.8
+const LANGUAGE_WEIGHT = 0.85
 /** Offsets the cost of an average character, so that short readings have no advantage. */
-const CHARACTER_BONUS = 2.3
+const CHARACTER_BONUS = 2.7
 const DIGIT_BONUS = 3
-const SEPARATOR_BONUS = 1.5
+const SEPARATOR_BONUS = 2.5
 const TOKEN_BONUS = 1.5
 /** The share of unlisted words that are codes or initials, which no spelling rule governs. */
 const CODE_SHARE = 0.3
