@@ -3,7 +3,7 @@ import { installTestAdapters } from "@/test/testAdapters"
 import { prepareUpload } from "./imageProcessing"
 
 const MEGABYTE = 1024 * 1024
-const PHOTO = { uri: "original", width: 3000, height: 4000 }
+const PHOTO = { uri: "original", width: 3000, height: 4000, mimeType: "image/jpeg" }
 
 const mockImage = { saveAsync: jest.fn(async () => ({ uri: "saved" })), release: jest.fn() }
 const mockContext = {
@@ -29,6 +29,14 @@ test("an unedited image of 4 MB is uploaded as it is", async () => {
   setOriginalByteCount(4 * MEGABYTE)
 
   expect(await prepareUpload(PHOTO, NO_EDIT)).toBe("original")
+})
+
+test("a HEIC photo is converted to JPEG", async () => {
+  setOriginalByteCount(MEGABYTE)
+
+  await prepareUpload({ ...PHOTO, mimeType: "image/heic" }, NO_EDIT)
+
+  expect(mockImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }))
 })
 
 test("a photo over 4 MB is downscaled to a long edge of 2000 px", async () => {

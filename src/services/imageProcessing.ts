@@ -10,6 +10,8 @@ import { getRotatedSize, type Size } from "@/lib/size"
 import { getAdapters } from "./adapters/registry"
 
 const MAX_UPLOAD_BYTES = 4 * 1024 * 1024
+/** The phone converts other formats, such as HEIC, which the server decodes slowly or not at all. */
+const UPLOAD_MIME_TYPES = ["image/jpeg", "image/png", "image/webp"]
 const DOWNSCALED_LONG_EDGE = 2000
 /** Taller than any phone screen, so a scrolling screenshot. */
 const LONG_SCREENSHOT_ASPECT_RATIO = 2.5
@@ -67,7 +69,8 @@ export async function prepareUpload(
   image: SizedImage & { mimeType?: string },
   edit: ImageEdit,
 ): Promise<string> {
-  if (!isEdited(edit)) return shrinkImage(image)
+  const hasUploadFormat = UPLOAD_MIME_TYPES.some((mimeType) => mimeType === image.mimeType)
+  if (hasUploadFormat && !isEdited(edit)) return shrinkImage(image)
   const context = ImageManipulator.manipulate(image.uri)
     .rotate(edit.rotation)
     .crop(getPixelCrop(edit.crop, getRotatedSize(image, edit.rotation)))
