@@ -14,7 +14,7 @@ const en = {
   errors: {
     required: "This field is required.",
     tooLong: `Use at most ${MAX_CELL_LENGTH} characters.`,
-    phone: "Enter one phone number with its 9 digits, like 9 1234 5678.",
+    phone: "Enter one phone number with its 9 digits, like 9\u00a01234\u00a05678.",
     number: "Enter a number, like 2 or 1,5.",
     choice: "Choose one of the options.",
     rut: "Check the RUT and its last digit, like 12.345.678-5.",
@@ -67,7 +67,7 @@ const es: typeof en = {
   errors: {
     required: "Completa este campo.",
     tooLong: `Usa como máximo ${MAX_CELL_LENGTH} caracteres.`,
-    phone: "Escribe un teléfono con sus 9 dígitos, como 9 1234 5678.",
+    phone: "Escribe un teléfono con sus 9 dígitos, como 9\u00a01234\u00a05678.",
     number: "Escribe un número, como 2 o 1,5.",
     choice: "Elige una de las opciones.",
     rut: "Revisa el RUT y su dígito verificador, como 12.345.678-5.",

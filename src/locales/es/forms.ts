@@ -126,7 +126,7 @@ export const forms: typeof english = {
     stale: "Ahora no podemos revisar si hay respuestas nuevas.",
     gridHint: "Toca una fila para ver todos sus datos.",
     seeAll: "Ver todas las respuestas",
-    sent: "Enviado",
+    sent: "Fecha",
     now: "Ahora",
     removedColumn: "{{label}} (eliminado)",
     submission: "Respuesta",
