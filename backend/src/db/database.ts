@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres"
+import type { PgTransactionConfig } from "drizzle-orm/pg-core"
 import pg from "pg"
 import type { Logger } from "pino"
 
@@ -35,10 +36,11 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 export async function runTransaction<Result>(
   database: Database,
   callback: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
 ): Promise<Result> {
   const client = await database.$client.connect()
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback)
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback, config)
   } finally {
     client.release()
   }

@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, isNull, lt, sql } from "drizzle-orm"
-import type { Executor } from "../../db/database.ts"
+import { runTransaction, type Database, type Executor } from "../../db/database.ts"
 import { tableContents, tables } from "../../db/schema/tables.ts"
 import type { UserRecord } from "../../db/schema/users.ts"
 import { MAX_TABLE_BYTES } from "../../domain/limits.ts"
@@ -60,15 +60,21 @@ export function loadVersionContents(
     .where(lt(requested.precedingBytes, MAX_TABLE_BYTES))
 }
 
-export async function loadCurrentTable(executor: Executor, key: TableKey): Promise<Table> {
+async function readCurrentContent(executor: Executor, key: TableKey): Promise<Table> {
   const current = (await findVersionHistory(executor, key))?.versions.at(0)
   if (!current) throw createTableNotFoundError(key)
   const [record] = await executor
     .select({ content: tableContents.content })
     .from(tableContents)
     .where(and(matchTableContents(key), eq(tableContents.versionId, current.versionId)))
-  if (!record) throw createTableNotFoundError(key)
   return record.content
+}
+
+/** Reads from one snapshot, since a parallel save removes the content of the replaced version. */
+export function loadCurrentTable(database: Database, key: TableKey): Promise<Table> {
+  return runTransaction(database, (transaction) => readCurrentContent(transaction, key), {
+    isolationLevel: "repeatable read",
+  })
 }
 
 export async function listTableChanges(
