@@ -67,6 +67,11 @@ describe("an expired plan", () => {
     ])
   })
 
+  it("counts only its oldest form as active before the scheduled job runs", async () => {
+    const { seller } = await setUpExpiredPlan()
+    expect((await seller.api.get("/usage")).body.activeForms).toEqual({ used: 1, limit: 1 })
+  })
+
   it("keeps its newer forms paused when the oldest is deleted", async () => {
     const { seller, oldest } = await setUpExpiredPlan()
     await seller.api.delete(`/forms/${oldest.id}`)

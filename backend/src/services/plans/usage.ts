@@ -9,14 +9,19 @@ import { getScanMeter, getScanPeriod } from "./scanQuota.ts"
 
 export async function measureUsage(database: Database, user: UserRecord): Promise<Usage> {
   const { plan, planExpiresAt } = serializePlan(user)
-  const activeFormCount = await countActiveForms(database, user.id)
+  const limits = PLAN_LIMITS[plan]
+  // The forms beyond an expired plan count as paused before the scheduled job rewrites them.
+  const activeFormCount = Math.min(
+    await countActiveForms(database, user.id),
+    limits.activeForms ?? Infinity,
+  )
   const savedTableCount = await countSavedTables(database, user.id)
   return {
     plan,
     planExpiresAt,
     scans: getScanMeter(user),
-    activeForms: { used: activeFormCount, limit: PLAN_LIMITS[plan].activeForms },
-    savedTables: { used: savedTableCount, limit: PLAN_LIMITS[plan].savedTables },
+    activeForms: { used: activeFormCount, limit: limits.activeForms },
+    savedTables: { used: savedTableCount, limit: limits.savedTables },
     scansResetAt: getScanPeriod(user)?.end.toISOString() ?? null,
   }
 }
