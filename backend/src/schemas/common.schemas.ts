@@ -8,6 +8,11 @@ function toStorableText(text: string): string {
   return text.replaceAll("\0", "").toWellFormed()
 }
 
+export function hasUniqueIds(items: { id?: string }[]): boolean {
+  const ids = items.flatMap(({ id }) => id ?? [])
+  return new Set(ids).size === ids.length
+}
+
 /** The base of every free-text request field. */
 export const textSchema = z.string().overwrite(toStorableText)
 

@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { FIELD_TYPES, FORM_STATUSES } from "../domain/forms.ts"
-import { dateTimeSchema, idSchema, textSchema } from "./common.schemas.ts"
+import { dateTimeSchema, hasUniqueIds, idSchema, textSchema } from "./common.schemas.ts"
 
 const statusSchema = z.enum(FORM_STATUSES).meta({ id: "FormStatus" })
 
@@ -11,11 +11,6 @@ const fieldSchema = z.object({
   required: z.boolean(),
   options: z.array(textSchema),
 })
-
-function hasUniqueIds(fields: { id?: string }[]): boolean {
-  const ids = fields.flatMap(({ id }) => id ?? [])
-  return new Set(ids).size === ids.length
-}
 
 /** Checks the shape only. The content rules are those of `findFormIssues`. */
 const formInputSchema = z.object({

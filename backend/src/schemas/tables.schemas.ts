@@ -7,7 +7,7 @@ import {
   MAX_VERSIONS_PER_DOWNLOAD,
 } from "../domain/limits.ts"
 import { COLUMN_KINDS, COLUMN_ROLES, FLAG_REASONS, TABLE_SOURCES } from "../domain/tables.ts"
-import { dateTimeSchema, idSchema } from "./common.schemas.ts"
+import { dateTimeSchema, hasUniqueIds, idSchema } from "./common.schemas.ts"
 import { sourceBoxSchema } from "./extraction.schemas.ts"
 
 const MAX_KEY_LENGTH = 100
@@ -27,10 +27,6 @@ function createListSchema<Item extends z.ZodType>(itemSchema: Item, maxLength: n
       context.addIssue({ code: "custom", path: [index], message: "Does not match its schema" })
     return items
   }, z.array(itemSchema).max(maxLength))
-}
-
-function hasUniqueIds(items: { id: string }[]): boolean {
-  return new Set(items.map(({ id }) => id)).size === items.length
 }
 
 const columnSchema = z

@@ -12,7 +12,7 @@ const protectedOperations = operations.filter(({ requiresToken }) => requiresTok
 const operationsWithId = protectedOperations.filter(({ path }) => path.includes("{"))
 
 /** Returns what every GET operation shows `reader` at the addresses of `owner`'s resources. */
-function readEverything(reader: Seller, owner: PopulatedSeller): Promise<unknown[]> {
+function readAllResources(reader: Seller, owner: PopulatedSeller): Promise<unknown[]> {
   const readOperations = protectedOperations.filter(({ method }) => method === "get")
   return Promise.all(
     readOperations.map(async ({ path }) => {
@@ -53,21 +53,21 @@ it.each(operationsWithId)(
   "$method $path neither shows nor changes another account's resource",
   async ({ operationId, method, path, sampleBody }) => {
     const owner = await createPopulatedSeller(server)
-    const stranger = await server.createSeller()
-    const ownerData = await readEverything(owner, owner)
+    const otherSeller = await server.createSeller()
+    const ownerData = await readAllResources(owner, owner)
 
-    const response = await stranger.api[method](resolvePath(path, owner)).send(sampleBody)
+    const response = await otherSeller.api[method](resolvePath(path, owner)).send(sampleBody)
 
-    // Table ids are scoped per account, so saving one creates the stranger's own table.
+    // Table ids are scoped per account, so saving one creates a table of `otherSeller`.
     expect(response.status).toBe(operationId === "saveTable" ? 200 : 404)
-    expect(await readEverything(owner, owner)).toEqual(ownerData)
+    expect(await readAllResources(owner, owner)).toEqual(ownerData)
   },
 )
 
 it("lists none of another account's resources", async () => {
   const owner = await createPopulatedSeller(server)
-  const strangerData = await readEverything(await server.createSeller(), owner)
-  expect(JSON.stringify(strangerData)).not.toMatch(
+  const otherSellerData = await readAllResources(await server.createSeller(), owner)
+  expect(JSON.stringify(otherSellerData)).not.toMatch(
     new RegExp(Object.values(owner.resourceIds).join("|")),
   )
 })

@@ -4,7 +4,8 @@ import { forms } from "../../db/schema/forms.ts"
 import type { FormStatus } from "../../domain/forms.ts"
 import { getRemainingCount, PLAN_LIMITS, type Plan } from "../../domain/plans.ts"
 
-const isActiveFormOf = (userId: string) => and(eq(forms.userId, userId), eq(forms.status, "active"))
+const matchActiveForms = (userId: string) =>
+  and(eq(forms.userId, userId), eq(forms.status, "active"))
 
 /** The number of the owner's active forms that are older than the selected one. */
 export const olderActiveCount = sql<number>`(
@@ -23,7 +24,7 @@ export function getEffectiveStatus(
 }
 
 export async function countActiveForms(executor: Executor, userId: string): Promise<number> {
-  return executor.$count(forms, isActiveFormOf(userId))
+  return executor.$count(forms, matchActiveForms(userId))
 }
 
 /** Pauses a locked user's newest active forms until the rest are within the limit of `plan`. */
@@ -37,7 +38,7 @@ export async function pauseExcessForms(
   const excessIds = transaction
     .select({ id: forms.id })
     .from(forms)
-    .where(isActiveFormOf(userId))
+    .where(matchActiveForms(userId))
     .orderBy(forms.createdAt, forms.id)
     .offset(limit)
   await transaction.update(forms).set({ status: "paused" }).where(inArray(forms.id, excessIds))

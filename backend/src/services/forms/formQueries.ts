@@ -28,10 +28,10 @@ const summaryColumns = {
 
 type SummaryRow = Omit<FormSummary, "createdAt"> & { createdAt: Date; olderActiveCount: number }
 
-export const isOwnedForm = (userId: string, formId: string) =>
+export const matchOwnedForm = (userId: string, formId: string) =>
   and(eq(forms.id, formId), eq(forms.userId, userId))
 
-/** Returns the only row of a query on `isOwnedForm`. */
+/** Returns the only row of a query on `matchOwnedForm`. */
 export function requireFormRow<Row>([row]: Row[], formId: string): Row {
   if (!row) throw new ApiError("not_found", `Form ${formId} does not exist.`)
   return row
@@ -64,7 +64,7 @@ export async function loadForm(
   const rows = await database
     .select({ summary: summaryColumns, slug, intro, fields, removedFields })
     .from(forms)
-    .where(isOwnedForm(user.id, formId))
+    .where(matchOwnedForm(user.id, formId))
   const { summary, ...form } = requireFormRow(rows, formId)
   return {
     ...serializeSummary(summary, user),

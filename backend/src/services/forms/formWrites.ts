@@ -10,7 +10,7 @@ import { assertWithinLimit } from "../plans/planLimits.ts"
 import { countActiveForms, pauseExcessForms } from "./activeForms.ts"
 import { findRemovedFields, parseFormContent } from "./formContent.ts"
 import { createSlug } from "./formLinks.ts"
-import { isOwnedForm, requireFormRow } from "./formQueries.ts"
+import { matchOwnedForm, requireFormRow } from "./formQueries.ts"
 
 interface WriteContext {
   transaction: Transaction
@@ -32,7 +32,7 @@ function withLockedForms(
 
 /** Waits for the submissions that are being stored, so that `findRemovedFields` sees them. */
 function lockForm({ transaction, userId }: WriteContext, formId: string): Promise<FormRecord[]> {
-  return transaction.select().from(forms).where(isOwnedForm(userId, formId)).for("update")
+  return transaction.select().from(forms).where(matchOwnedForm(userId, formId)).for("update")
 }
 
 async function assertCanActivate({ transaction, userId, plan }: WriteContext): Promise<void> {
@@ -98,7 +98,7 @@ export function removeForm(database: Database, userId: string, formId: string): 
   return withLockedForms(database, userId, async ({ transaction }) => {
     const deletedRows = await transaction
       .delete(forms)
-      .where(isOwnedForm(userId, formId))
+      .where(matchOwnedForm(userId, formId))
       .returning({ id: forms.id })
     requireFormRow(deletedRows, formId)
   })

@@ -7,7 +7,7 @@ import type {
   SubmissionParams,
   SubmissionQuery,
 } from "../../schemas/submissions.schemas.ts"
-import { isOwnedForm, requireFormRow, submissionCounts } from "./formQueries.ts"
+import { matchOwnedForm, requireFormRow, submissionCounts } from "./formQueries.ts"
 
 /** Newest first. New and deleted submissions do not shift the pages that follow a cursor. */
 export async function loadSubmissionPage(
@@ -17,7 +17,7 @@ export async function loadSubmissionPage(
   { limit, cursor }: SubmissionQuery,
 ): Promise<SubmissionPage> {
   const counts = requireFormRow(
-    await database.select(submissionCounts).from(forms).where(isOwnedForm(userId, formId)),
+    await database.select(submissionCounts).from(forms).where(matchOwnedForm(userId, formId)),
     formId,
   )
   const { id, sequence, values, submittedAt } = submissions
@@ -44,7 +44,7 @@ export async function removeSubmission(
   const ownedFormIds = database
     .select({ id: forms.id })
     .from(forms)
-    .where(isOwnedForm(userId, formId))
+    .where(matchOwnedForm(userId, formId))
   const { rowCount } = await database
     .delete(submissions)
     .where(and(eq(submissions.id, submissionId), inArray(submissions.formId, ownedFormIds)))
