@@ -1,10 +1,13 @@
-import { expect, it, onTestFinished } from "vitest"
+import { expect, it, onTestFinished, vi } from "vitest"
 import { expectError } from "../test/expectError.ts"
 import { ORDER_PHOTO } from "../test/fixtures/index.ts"
 import { getScansUsed, uploadAndExtract } from "../test/scanRequests.ts"
 import { spawnServerProcess } from "../test/serverProcess.ts"
 import { setUpTestServer } from "../test/testServer.ts"
 import { scanImages } from "./db/schema/scans.ts"
+
+// Each test starts three processes and runs the real models.
+vi.setConfig({ testTimeout: 180_000 })
 
 const server = setUpTestServer()
 
