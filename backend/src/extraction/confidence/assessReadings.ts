@@ -4,12 +4,16 @@ import { poolReadings } from "../decoding/poolReadings.ts"
 import type { Reading } from "../decoding/readings.ts"
 import type { FieldKind, FlagReason } from "../types.ts"
 
-const FLAG_THRESHOLD = 0.85
+const FLAG_THRESHOLD = 0.84
+/** A logistic regression from the evidence for a reading to the odds that it is correct. */
+const WEIGHTS = { bias: 0.55, logOdds: 0.75, correction: -0.15, unlistedWord: -0.8 }
+/** Keeps the log-odds finite. */
+const PROBABILITY_MARGIN = 0.001
 /** A reading that the recognizer finds this much less likely than its own overrides clear ink. */
 const CLEAR_INK_CORRECTION = 7
 const MIN_ALTERNATIVE_PROBABILITY = 0.01
 
-export interface Assessment {
+interface Assessment {
   best: Reading
   alternatives: Reading[]
   confidence: number
@@ -20,14 +24,24 @@ function getDigits({ key }: Reading): string {
   return key.replace(/\D/g, "")
 }
 
-/** Chooses among `readings`, which are sorted by score, and decides whether to flag the choice. */
+function getConfidence({ key, correction }: Reading, posterior: number, kind: FieldKind): number {
+  const hasUnlistedWord = getWords(key).some((word) => !isListedWord(word, kind))
+  const logOdds =
+    WEIGHTS.bias +
+    WEIGHTS.logOdds *
+      Math.log((posterior + PROBABILITY_MARGIN) / (1 - posterior + PROBABILITY_MARGIN)) +
+    WEIGHTS.correction * correction +
+    (hasUnlistedWord ? WEIGHTS.unlistedWord : 0)
+  return 1 / (1 + Math.exp(-logOdds))
+}
+
+/** Chooses among the `readings` of each view and decides whether to flag the choice. */
 export function assessReadings(readings: readonly Reading[][], kind: FieldKind): Assessment {
   const [{ reading: best, probability }, ...others] = poolReadings(readings)
   const alternatives = others
     .filter((value) => value.probability >= MIN_ALTERNATIVE_PROBABILITY)
     .map((value) => value.reading)
-  const hasUnlistedWord = getWords(best.key).some((word) => !isListedWord(word, kind))
-  const confidence = hasUnlistedWord ? probability ** 3 : probability
+  const confidence = getConfidence(best, probability, kind)
   const assessment = { best, alternatives, confidence }
   if (best.correction > CLEAR_INK_CORRECTION) return { ...assessment, flagReason: "corrected" }
   if (confidence >= FLAG_THRESHOLD) return assessment

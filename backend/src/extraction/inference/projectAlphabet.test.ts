@@ -10,7 +10,7 @@ describe("createAlphabetProjection", () => {
     ])
   })
 
-  it("lets a base letter stand for an accented one that the source lacks", () => {
+  it("lets n stand for the ñ that the source lacks", () => {
     const [, , plain, accented] = project(Float32Array.of(0, 1, 0, 0, 0)).probabilities
     expect(accented).toBeGreaterThan(0)
     expect(accented).toBeLessThan(plain)

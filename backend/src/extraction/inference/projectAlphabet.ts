@@ -7,7 +7,7 @@ function getSources(character: string, sourceAlphabet: readonly string[]) {
   const findSources = (text: string, weight: number) =>
     sourceAlphabet.flatMap((source, index) => (source === text ? { index, weight } : []))
   const exactSources = findSources(character, 1)
-  if (exactSources.length > 0) return exactSources
+  if (exactSources.length > 0 || character.toLowerCase() !== "ñ") return exactSources
   return findSources(character.normalize("NFD")[0], BASE_LETTER_WEIGHT)
 }
 

@@ -5,6 +5,7 @@ import type { TextRegion } from "../detection/textRegion.ts"
 import { getHeight, padBox } from "../geometry.ts"
 import type { Bitmap } from "../image/bitmap.ts"
 import type { Models } from "../inference/models.ts"
+import { clamp } from "../statistics.ts"
 import { createLineFromText } from "../textLine.ts"
 import type { TextLine } from "../types.ts"
 import { cropLine, type CropSource } from "./cropLine.ts"
@@ -12,8 +13,11 @@ import { locateCharacters } from "./locateCharacters.ts"
 
 // Margins around the ink are in line heights.
 const MARGIN_X = 0.25
-const MARGIN_Y = 0.1
-const STRETCH = 1
+const MARGIN_Y = 0.04
+/** In pixels of the crop. The recognizers drop characters that are much narrower. */
+const TARGET_CHARACTER_WIDTH = 22
+const MIN_STRETCH = 0.9
+const MAX_STRETCH = 1.6
 const MIN_CLEAR_PROBABILITY = 0.95
 const MAX_CLEAR_CORRECTION = 3
 
@@ -24,11 +28,21 @@ function isClear(readings: TextReading[]): boolean {
   return probability >= MIN_CLEAR_PROBABILITY && reading.correction <= MAX_CLEAR_CORRECTION
 }
 
+function getStretch({ width }: Bitmap, { key }: TextReading): number {
+  return clamp((TARGET_CHARACTER_WIDTH * (key.length + 1)) / width, MIN_STRETCH, MAX_STRETCH)
+}
+
 /** Runs the second recognizer only where the first leaves a doubt. */
-async function recognizeCrop(crop: Bitmap, { recognize, recognizeWithStock }: Recognizers) {
+async function recognizeCrop(
+  getCrop: (stretch: number) => Bitmap,
+  { recognize, recognizeWithStock }: Recognizers,
+) {
+  const crop = getCrop(1)
   const output = await recognize(crop)
   const readings = readText(sliceFrames(output), "text")
-  const otherViews = isClear(readings) ? [] : [await recognizeWithStock(crop)]
+  const otherViews = isClear(readings)
+    ? []
+    : [await recognizeWithStock(getCrop(getStretch(crop, readings[0])))]
   const otherReadings = otherViews.map((view) => readText(sliceFrames(view), "text"))
   const [{ reading }] = poolReadings([readings, ...otherReadings])
   const frameScale = output.frameCount / reading.frameCount
@@ -49,8 +63,8 @@ export async function readLine(
   const height = getHeight(region.box)
   if (height <= 0) return createLineFromText("", region.box)
   const cropBox = padBox(region.box, MARGIN_X * height, MARGIN_Y * height)
-  const crop = cropLine(source, { ...region, box: cropBox }, STRETCH)
-  const { frames, emissions } = await recognizeCrop(crop, recognizers)
+  const getCrop = (stretch: number) => cropLine(source, { ...region, box: cropBox }, stretch)
+  const { frames, emissions } = await recognizeCrop(getCrop, recognizers)
   const layout = { frameCount: frames.frameCount, cropBox, inkBox: region.box }
   const characters = locateCharacters(emissions, layout)
   return { ...region, text: characters.map(({ text }) => text).join(""), characters, frames }
