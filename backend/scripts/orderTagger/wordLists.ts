@@ -2,6 +2,7 @@ import { foldText } from "../../src/domain/text.ts"
 import {
   KEYWORD_LIST,
   REMARK_LIST,
+  SMALL_TALK_LIST,
   type WordLists,
 } from "../../src/extraction/orders/tagging/lexicon.ts"
 import { getSectionWords, type Wording } from "../../bench/cases/orders/wording.ts"
@@ -55,7 +56,7 @@ export function createWordLists(wording: Wording, data: ReferenceData): WordList
       "day",
       "hour",
     ),
-    smallTalk: getContentWords("greeting", "closing", "please", "apology"),
+    [SMALL_TALK_LIST]: getContentWords("greeting", "closing", "please", "apology"),
     cue: getContentWords(...sections.filter((section) => section.startsWith("say."))),
     street: getWords(data.streets, 0, COMMON_STREET_COUNT),
     word: getWords(data.words, 0, COMMON_WORD_COUNT),

@@ -1,6 +1,7 @@
 import { meanBy, sumBy } from "es-toolkit"
 import { isAtLeast } from "../boundaries.ts"
 import { ORDER_FIELDS, type TextSource } from "../types.ts"
+import { REMARK_LIST, SMALL_TALK_LIST } from "./lexicon.ts"
 import { getFieldProbability, type TaggedToken } from "./tagTokens.ts"
 import { isNumeric } from "./tokens.ts"
 
@@ -24,20 +25,31 @@ function isSignificantNumber(token: TaggedToken, tokens: Tokens): boolean {
   )
 }
 
+function getFillerProbability({ marginals }: TaggedToken): number {
+  return 1 - sumBy(ORDER_FIELDS, (field) => getFieldProbability(marginals, field))
+}
+
+/** A statement in unfamiliar wording with a remark's word, and no greeting or thanks. */
+function mayBeRemark(group: Tokens): boolean {
+  const isSmallTalk = group.some(
+    ({ classes, nextPunctuation }) =>
+      classes.includes(SMALL_TALK_LIST) || nextPunctuation.includes("?"),
+  )
+  const hasUnseenWord = group.some((token) => !isNumeric(token) && token.keyword !== token.folded)
+  return !isSmallTalk && hasUnseenWord && group.some(({ type }) => type === REMARK_LIST)
+}
+
 /** Whether `group`, which was assigned to no field, can be left out without losing order text. */
 export function canDrop(group: Tokens, tokens: Tokens, source: TextSource): boolean {
-  const [first] = group
+  const [first, last] = [group[0], group[group.length - 1]]
   if (first.role !== "filler") return true
   if (group.some((token) => isSignificantNumber(token, tokens))) return false
-  const isWholeRow =
-    isAtLeast(first.boundary, "wrap") && isAtLeast(group[group.length - 1].nextBoundary, "wrap")
+  const isWholeRow = isAtLeast(first.boundary, "wrap") && isAtLeast(last.nextBoundary, "wrap")
   const isTitle =
     source !== "chat" && (first.boundary === "block" || !tokens[first.index - 1].field)
   if (!isWholeRow || isTitle) return true
   return (
-    meanBy(
-      group,
-      ({ marginals }) => 1 - sumBy(ORDER_FIELDS, (field) => getFieldProbability(marginals, field)),
-    ) >= MIN_FILLER_PROBABILITY
+    meanBy(group, getFillerProbability) >= MIN_FILLER_PROBABILITY &&
+    !(source === "chat" && mayBeRemark(group))
   )
 }

@@ -17,6 +17,8 @@ export type Lexicon = (foldedWord: string) => WordInfo
 export const KEYWORD_LIST = "keyword"
 /** Words of delivery and payment remarks. */
 export const REMARK_LIST = "remark"
+/** Words of greetings, thanks and apologies. */
+export const SMALL_TALK_LIST = "smallTalk"
 /** Lists with this prefix are too long and too rare to correct a misread word towards. */
 export const RARE_LIST_PREFIX = "rare"
 

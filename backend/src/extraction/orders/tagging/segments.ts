@@ -13,6 +13,7 @@ type Tokens = readonly TaggedToken[]
 const OPENING_SYMBOLS = /[(+#$]{1,2} ?$/
 const CLOSING_SYMBOLS = /^[)%"]/
 const MAX_OPENING_LENGTH = 3
+const COUNTRY_CODE = /^569?$/
 const SURNAME_LABEL = /^apellidos?$/
 
 /** Slices the text of `tokens` from their lines, with the symbols that belong to the value. */
@@ -51,6 +52,8 @@ function getConfidence(group: Tokens, field: OrderField, tokens: Tokens): number
 
 function isSegmentStart(token: TaggedToken, previous: TaggedToken): boolean {
   if (token.field !== previous.field || token.boundary === "block") return true
+  if (token.field === "phone" && COUNTRY_CODE.test(previous.text) && previous.role === "start")
+    return false
   return token.field
     ? token.role === "start"
     : token.role !== previous.role || token.boundary === "line"
