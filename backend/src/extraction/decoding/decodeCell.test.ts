@@ -109,9 +109,20 @@ describe("decodeCell flags", () => {
     })
   })
 
-  it("flags a number on which two crops disagree", () => {
+  it("flags a number on which two recognizers disagree", () => {
     const line = createLineFromViews(createFrames("120"), createFrames("720"))
     expect(decodeCell([line], "number", null).flagReason).toBe("unclearDigit")
+  })
+
+  it("flags a long cell when one of its lines is unclear", () => {
+    const spans = [
+      ...Array(20).fill(createRecognizedLine("llamar")),
+      createRecognizedLine({ 1: 0.6, 7: 0.4 }),
+    ]
+    expect(decodeCell(spans, "notes", null)).toMatchObject({
+      text: `${"llamar ".repeat(20)}1`,
+      isFlagged: true,
+    })
   })
 
   it("does not flag an unclear accent or case", () => {

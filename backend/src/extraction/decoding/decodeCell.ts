@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit"
+import { minBy, uniq } from "es-toolkit"
 import { createCell, flagCell } from "../cell.ts"
 import { assessReadings } from "../confidence/assessReadings.ts"
 import { getUnionBox } from "../geometry.ts"
@@ -8,21 +8,34 @@ import { createViewLattices, isRecognizedLine, type RecognizedLine } from "./lat
 import { type DecodeOptions, findReadings } from "./readings.ts"
 
 const MAX_ALTERNATIVE_COUNT = 3
+/** Alignment takes quadratic time, so a cell with more lines than this is decoded line by line. */
+const MAX_JOINT_SPAN_COUNT = 6
 
-function joinSpans(spans: readonly TextLine[]): string {
-  return spans.map((span) => span.text).join(" ")
+function joinTexts(parts: readonly { text: string }[]): string {
+  return parts.map((part) => part.text).join(" ")
 }
 
 function readCell(spans: RecognizedLine[], kind: FieldKind, options: DecodeOptions): ExtractedCell {
   const readings = createViewLattices(spans).map((frames) => findReadings(frames, kind, options))
   const { best, alternatives, confidence, flagReason } = assessReadings(readings, kind)
   return {
-    text: best.getText() || joinSpans(spans),
+    text: best.getText() || joinTexts(spans),
     confidence,
     isFlagged: flagReason !== undefined,
     ...(flagReason && { flagReason }),
     alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map((reading) => reading.getText()),
   }
+}
+
+function readSpans(
+  spans: RecognizedLine[],
+  kind: FieldKind,
+  options: DecodeOptions,
+): ExtractedCell {
+  if (spans.length <= MAX_JOINT_SPAN_COUNT) return readCell(spans, kind, options)
+  const cells = spans.map((span) => readCell([span], kind, options))
+  const weakest = minBy(cells, (cell) => cell.confidence - Number(cell.isFlagged)) ?? cells[0]
+  return { ...weakest, text: joinTexts(cells), alternatives: [] }
 }
 
 function formatCell(cell: ExtractedCell, kind: FieldKind): ExtractedCell {
@@ -48,8 +61,8 @@ export function decodeCell(
   if (visibleSpans.length === 0) return createCell()
   const source = page?.getSourceBox(getUnionBox(visibleSpans.map((span) => span.box)))
   const cell = visibleSpans.every(isRecognizedLine)
-    ? readCell(visibleSpans, kind, options)
-    : createCell(joinSpans(visibleSpans))
+    ? readSpans(visibleSpans, kind, options)
+    : createCell(joinTexts(visibleSpans))
   return {
     ...(options.keepsWrittenForm ? cell : formatCell(cell, kind)),
     ...(source && { source }),

@@ -15,7 +15,7 @@ import {
 import { appendToContext, getSpellingProbability, SPELLING_SYMBOLS } from "./spellingModel.ts"
 
 const LANGUAGE_WEIGHT = 0.85
-/** Offsets the cost of an average character, so that short readings have no advantage. */
+// The bonuses offset the cost of an average character, so that short readings have no advantage.
 const CHARACTER_BONUS = 2.7
 const DIGIT_BONUS = 3
 const SEPARATOR_BONUS = 2.5
