@@ -23,6 +23,14 @@ describe("createColumnProfile", () => {
     expect(prices.breaksFormat("524.600")).toBe(true)
   })
 
+  it("reports a date that is shorter than its zero-padded neighbours", () => {
+    expect(createColumnProfile(["05/11", "12/03", "28/02", "4/11"]).breaksFormat("4/11")).toBe(true)
+  })
+
+  it("reports an integer that may have lost its decimal mark", () => {
+    expect(createColumnProfile(["19", "62", "3,8", "60"]).breaksFormat("19")).toBe(true)
+  })
+
   it("accepts an amount too small for a thousands separator", () => {
     expect(prices.breaksFormat("$800")).toBe(false)
   })

@@ -4,6 +4,8 @@ import { foldLetters } from "../../decoding/normalization.ts"
 /** A format is the column's rule when at least this many and this share of the others have it. */
 const MIN_RULE_COUNT = 3
 const MIN_RULE_SHARE = 0.6
+/** A decimal mark is small and often missed, so "19" is doubtful beside even a few like "6,2". */
+const MIN_DECIMAL_SHARE = 0.15
 
 /** "$12.500" gives "$99.999". */
 function getExactFormat(text: string): string {
@@ -37,22 +39,40 @@ function countKeys(texts: string[], getKey: (text: string) => string): Map<strin
   return counts
 }
 
+/** The numeric format that most of `values` have, if any. */
+function findRule(values: string[], getFormat: (text: string) => string): string | undefined {
+  const minCount = Math.max(MIN_RULE_COUNT, MIN_RULE_SHARE * (values.length - 1))
+  const counts = [...countKeys(values, getFormat)]
+  return counts.find(([format, count]) => count >= minCount && /^[^a]*9[^a]*$/.test(format))?.[0]
+}
+
+function createFormatCheck(values: string[]): (text: string) => boolean {
+  // Leading zeros show that the values have a fixed width, as in "05/11" or "00442".
+  const getFormat = values.some((text) => /(^|[/-])0\d/.test(text))
+    ? getExactFormat
+    : getLooseFormat
+  const rule = findRule(values, getFormat)
+  const decimals = values.filter((text) => /^\d+[.,]\d\d?$/.test(text))
+  const mayLackDecimalMark = (text: string) =>
+    /^\d+$/.test(text) &&
+    decimals.filter(({ length }) => length === text.length + 1).length >=
+      MIN_DECIMAL_SHARE * values.length
+  return (text) =>
+    text !== "" && ((rule !== undefined && getFormat(text) !== rule) || mayLackDecimalMark(text))
+}
+
 export function createColumnProfile(texts: readonly string[]): ColumnProfile {
   const values = texts.filter(Boolean)
   const features = FEATURES.map((feature) => ({
     ...feature,
     counts: countKeys(values, feature.getKey),
   }))
-  const minRuleCount = Math.max(MIN_RULE_COUNT, MIN_RULE_SHARE * (values.length - 1))
-  const rule = [...countKeys(values, getLooseFormat)].find(
-    ([format, count]) => count >= minRuleCount && /^[^a]*9[^a]*$/.test(format),
-  )
   return {
     getScore: (text, ownText) =>
       sumBy(features, ({ getKey, weight, counts }) => {
         const key = getKey(text)
         return Math.log1p(weight * ((counts.get(key) ?? 0) - Number(key === getKey(ownText))))
       }),
-    breaksFormat: (text) => rule !== undefined && text !== "" && getLooseFormat(text) !== rule[0],
+    breaksFormat: createFormatCheck(values),
   }
 }

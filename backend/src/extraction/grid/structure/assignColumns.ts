@@ -31,7 +31,10 @@ function findCut(
     (gap) => getDistance(gap) < Math.max(MAX_GAP_DISTANCE * textHeight, getLength(gap)),
   )
   const gap = maxBy(nearGaps, (nearGap) => getLength(nearGap) - 2 * getDistance(nearGap))
-  const isRuled = isRuledAt(separator, getCenterY(fragment.box))
+  // Text that touches the end of a ruling hides that end, so the line above counts too.
+  const isRuled = [0, textHeight].some((offset) =>
+    isRuledAt(separator, getCenterY(fragment.box) - offset),
+  )
   if (gap && (isRuled || getLength(gap) >= minGap)) return getCenterX(gap)
   return isRuled && spansSeparator(fragment, separator, textHeight) ? x : undefined
 }

@@ -156,7 +156,7 @@ export function measureBoundaries(rows: FragmentRow[], layout: Layout): RowBound
   })
   // Where rulings mark the rows, an occasional change of fill is a shadow.
   const isStriped =
-    2 * boundaries.filter(({ hasFillEdge }) => hasFillEdge).length >
+    boundaries.filter(({ hasFillEdge }) => hasFillEdge).length >
     boundaries.filter(({ hasRuling }) => hasRuling).length
   return boundaries.map(({ hasRuling, hasFillEdge, ...boundary }) => ({
     ...boundary,

@@ -7,7 +7,7 @@ import { getFragmentText, isNoiseRow, sliceFragment } from "./fragments.ts"
 /** Lone characters are often misread, so only this share of a sequence has to count up. */
 const MIN_SEQUENCE_SHARE = 0.5
 const MIN_ROW_NUMBER_COUNT = 2
-const MAX_LETTER_HEADING_LENGTH = 2
+const MAX_LETTER_HEADING_LENGTH = 4
 
 /** The items whose value is one more than the previous item's or one less than the next item's. */
 function filterConsecutive<Item>(items: Item[], getValue: (item: Item) => number): Item[] {
@@ -22,13 +22,15 @@ function getWords(row: Fragment[]): string[] {
   return getFragmentText(row).split(/\s+/)
 }
 
+/** Compares letters, not words, because close headings are read as one word. */
 function isColumnLetterRow(row: Fragment[]): boolean {
-  const words = getWords(row)
-  const letters = words.filter((word) => /^[a-z]$/i.test(word))
-  const sequence = filterConsecutive(letters, (letter) => letter.toUpperCase().charCodeAt(0))
+  const characters = getFragmentText(row).toUpperCase().match(/\w/g) ?? []
+  const sequence = filterConsecutive([...characters], (character) =>
+    /\d/.test(character) ? NaN : character.charCodeAt(0),
+  )
   return (
-    words.every((word) => word.length <= MAX_LETTER_HEADING_LENGTH) &&
-    sequence.length > MIN_SEQUENCE_SHARE * words.length
+    getWords(row).every((word) => word.length <= MAX_LETTER_HEADING_LENGTH) &&
+    sequence.length > MIN_SEQUENCE_SHARE * characters.length
   )
 }
 
