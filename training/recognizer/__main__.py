@@ -11,7 +11,6 @@ from recognizer.bundle import create_bundle, load_bundle, save_bundle
 from recognizer.evaluation import fit_temperature, predict_lines, score_predictions
 from recognizer.export import export_model, load_model
 from recognizer.lines import read_lines, write_lines
-from recognizer.model import Recognizer
 from recognizer.synthesis.mixture import LineMixture
 from recognizer.train import Trainer, TrainingOptions, select_device
 from recognizer.validation import create_validation_sets, render_printed_test_line, synthesize_lines
@@ -34,17 +33,14 @@ def run_synthesize(arguments: Namespace) -> None:
             for font_file in font_files
         ]
     else:
-        lines = synthesize_lines(mixture.sample_line, arguments.count, select_device())
+        lines = synthesize_lines(mixture.sample_line, arguments.count)
     write_lines(lines, arguments.output_directory)
 
 
 def run_train(arguments: Namespace) -> None:
-    """Trains a new model, or continues from the .pt or .onnx file given to --resume."""
+    """Continues from a .pt or .onnx model, or starts from the directory of the PP-OCRv4 weights."""
     options = TrainingOptions(**{field.name: getattr(arguments, field.name) for field in fields(TrainingOptions)})
-    torch.manual_seed(options.seed)
-    model = load_model(arguments.resume) if arguments.resume else Recognizer()
-    trainer = Trainer(model, load_bundle(arguments.bundle), options, is_resumed=bool(arguments.resume))
-    trainer.train_model(arguments.output_directory)
+    Trainer(load_model(arguments.model), load_bundle(arguments.bundle), options).train_model(arguments.output_directory)
 
 
 def run_evaluate(arguments: Namespace) -> None:
@@ -57,7 +53,7 @@ def run_export(arguments: Namespace) -> None:
     """Calibrates a model on the validation sets and writes recognizer.onnx and characters.json."""
     bundle, device = load_bundle(arguments.bundle), select_device()
     model = load_model(arguments.model).to(device)
-    sets = create_validation_sets(bundle, LineMixture(bundle, 0), TrainingOptions.validation_count, device)
+    sets = create_validation_sets(bundle, LineMixture(bundle, 0), TrainingOptions.validation_count)
     temperature = fit_temperature(predict_lines(model, [line for lines in sets.values() for line in lines]))
     print(f"softmax temperature {temperature}")
     export_model(model, arguments.output_directory, temperature)
@@ -79,8 +75,7 @@ def create_parser() -> ArgumentParser:
     synthesize.add_argument("--count", type=int, default=200)
     synthesize.add_argument("--seed", type=int, default=1)
     synthesize.add_argument("--printed-test", action="store_true")
-    train = add_command("train", run_train, "bundle", "output_directory")
-    train.add_argument("--resume", type=Path)
+    train = add_command("train", run_train, "bundle", "model", "output_directory")
     for field in fields(TrainingOptions):
         option = "--" + field.name.replace("_", "-")
         train.add_argument(option, type=type(field.default), default=field.default, help="default: %(default)s")

@@ -9,7 +9,6 @@ import cv2
 import numpy as np
 import torch
 from torch import Tensor
-from torch.utils.data import IterableDataset, get_worker_info
 
 from recognizer.charset import encode_text
 from recognizer.lines import LINE_HEIGHT
@@ -18,10 +17,9 @@ from recognizer.synthesis.mixture import LineMixture, Sample
 
 BUCKET_WIDTHS = (32, 48, 72, 104, 144, 200, 272, 368, 496, 672, 912, 1232)
 # The runtime mostly reads unpadded lines, so most samples are stretched to the bucket width instead.
-PADDING_PROBABILITY = 0.25
-MIN_CHARACTER_WIDTH = 1.4 * FRAME_STRIDE
-MIN_BATCH_COST = 96
-POOL_CHUNKS = 48
+PADDING_PROBABILITY = 0.1
+MIN_CHARACTER_WIDTH = 1.15 * FRAME_STRIDE
+MIN_LINE_COLUMNS = 96
 
 
 class Batch(NamedTuple):
@@ -54,41 +52,13 @@ def is_legible(sample: Sample) -> bool:
     return bool(sample.coverage.shape[1] >= MIN_CHARACTER_WIDTH * len(sample.text))
 
 
-class ChunkStream(IterableDataset[Batch]):
-    """An endless stream of new samples, in chunks of about `chunk_columns` pixel columns."""
-
-    def __init__(self, mixture: LineMixture, chunk_columns: int) -> None:
-        self.mixture = mixture
-        self.chunk_columns = chunk_columns
-
-    def __iter__(self) -> Iterator[Batch]:
-        if worker := get_worker_info():
-            self.mixture.random.seed(worker.seed)
-            self.mixture.select_shard(worker.id, worker.num_workers)
-        buckets: dict[int, list[Sample]] = {width: [] for width in BUCKET_WIDTHS}
-        while True:
-            sample, width = fit_to_bucket(self.mixture.sample_line(), self.mixture.random)
-            if is_legible(sample):
-                buckets[width].append(sample)
-            if len(buckets[width]) * max(width, MIN_BATCH_COST) >= self.chunk_columns:
-                yield stack_samples(buckets[width], width)
-                buckets[width] = []
-
-
-class ReplayPool:
-    """The latest chunks of one width. A GPU outruns synthesis, so it reuses each sample with new augmentation."""
-
-    def __init__(self, chunk: Batch, device: torch.device) -> None:
-        self.tensors = [tensor.new_empty((POOL_CHUNKS, *tensor.shape), device=device) for tensor in chunk]
-        self.chunk_count = 0
-
-    def add_chunk(self, chunk: Batch) -> None:
-        for stored, tensor in zip(self.tensors, chunk, strict=True):
-            stored[self.chunk_count % POOL_CHUNKS].copy_(tensor, non_blocking=True)
-        self.chunk_count += 1
-
-    def sample_batch(self, reuse_factor: int) -> Batch:
-        chunk_size = self.tensors[0].shape[1]
-        sample_count = min(self.chunk_count, POOL_CHUNKS) * chunk_size
-        indices = torch.randint(sample_count, (reuse_factor * chunk_size,), device=self.tensors[0].device)
-        return Batch(*(stored.flatten(0, 1).index_select(0, indices) for stored in self.tensors))
+def generate_batches(mixture: LineMixture, batch_columns: int) -> Iterator[Batch]:
+    """Yields batches of new samples without end. Each has about `batch_columns` pixel columns."""
+    buckets: dict[int, list[Sample]] = {width: [] for width in BUCKET_WIDTHS}
+    while True:
+        sample, width = fit_to_bucket(mixture.sample_line(), mixture.random)
+        if is_legible(sample):
+            buckets[width].append(sample)
+        if len(buckets[width]) * max(width, MIN_LINE_COLUMNS) >= batch_columns:
+            yield stack_samples(buckets[width], width)
+            buckets[width] = []

@@ -1,21 +1,19 @@
 """Greedy-decoding error rates and probability calibration."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import batched
 
 import torch
 from torch import Tensor
+from torch.nn import functional
 from torch.nn.utils.rnn import pad_sequence
 
 from recognizer.charset import decode_frames, encode_text, normalize_label
 from recognizer.lines import LINE_HEIGHT, Line
 from recognizer.model import Recognizer
-from recognizer.step import compute_loss
 
-BATCH_SIZE = 64
-WIDTH_MULTIPLE = 64
+BATCH_SIZE = 2
 TEMPERATURES = [step / 20 for step in range(16, 41)]
 
 
@@ -38,6 +36,16 @@ class Score:
         return f"CER {self.character_error_rate:.2%}, lines {self.line_accuracy:.1%}"
 
 
+def compute_loss(log_probabilities: Tensor, labels: Tensor) -> Tensor:
+    """Returns the CTC loss per frame. Padding frames count too, so the model learns to leave them blank."""
+    batch_size, frame_count, _ = log_probabilities.shape
+    frame_counts, label_lengths = torch.full((batch_size,), frame_count), labels.count_nonzero(dim=1).cpu()
+    loss = functional.ctc_loss(
+        log_probabilities.transpose(0, 1), labels, frame_counts, label_lengths, reduction="sum", zero_infinity=True
+    )
+    return loss / (batch_size * frame_count)
+
+
 def compute_edit_distance(expected: str, actual: str) -> int:
     if expected == actual:
         return 0
@@ -52,12 +60,9 @@ def compute_edit_distance(expected: str, actual: str) -> int:
 
 @torch.no_grad()
 def predict_lines(model: Recognizer, lines: Sequence[Line]) -> list[Prediction]:
-    """Leaves `model` in evaluation mode."""
-    model.eval()
     predictions = []
     for batch in batched(sorted(lines, key=lambda line: line.image.shape[1]), BATCH_SIZE):
-        width = math.ceil(batch[-1].image.shape[1] / WIDTH_MULTIPLE) * WIDTH_MULTIPLE
-        images = torch.zeros(len(batch), 1, LINE_HEIGHT, width)
+        images = torch.zeros(len(batch), 1, LINE_HEIGHT, batch[-1].image.shape[1])
         for image, line in zip(images.numpy(), batch, strict=True):
             image[0, :, : line.image.shape[1]] = line.image / 127.5 - 1
         logits = model(images.to(model.head.weight.device))

@@ -3,35 +3,27 @@
 import json
 from pathlib import Path
 
-import numpy as np
 import onnx
 import torch
-from onnx import helper, numpy_helper
+from onnx import numpy_helper
 from onnxscript import optimizer
 from torch import Tensor
 
 from recognizer.charset import CHARACTERS
 from recognizer.lines import LINE_HEIGHT
 from recognizer.model import Recognizer
+from recognizer.pretrained import load_pretrained
 
 MODEL_FILE = "recognizer.onnx"
 CHARACTERS_FILE = "characters.json"
 OPSET_VERSION = 18
+# The base model has near-zero weights whose subnormal products slow inference about tenfold.
+MIN_WEIGHT = 1e-9
 
 
 class SoftmaxRecognizer(Recognizer):
     def forward(self, images: Tensor) -> Tensor:
         return super().forward(images).softmax(-1)
-
-
-def store_as_float16(graph: onnx.GraphProto) -> None:
-    """Halves the file size. ONNX Runtime folds the casts when it loads the model, and computes in float32."""
-    for initializer in graph.initializer:
-        if initializer.data_type == onnx.TensorProto.FLOAT and len(initializer.dims) > 1:
-            name = initializer.name
-            values = numpy_helper.to_array(initializer).astype(np.float16)
-            initializer.CopyFrom(numpy_helper.from_array(values, f"{name}.float16"))
-            graph.node.insert(0, helper.make_node("Cast", [initializer.name], [name], to=onnx.TensorProto.FLOAT))
 
 
 def export_model(model: Recognizer, output_directory: Path, temperature: float = 1.0) -> None:
@@ -40,6 +32,8 @@ def export_model(model: Recognizer, output_directory: Path, temperature: float =
     exported.load_state_dict(model.state_dict())
     for parameter in exported.head.parameters():
         parameter.data /= temperature
+    for parameter in exported.parameters():
+        parameter.data[parameter.abs() < MIN_WEIGHT] = 0
     program = torch.onnx.export(
         exported,
         (torch.zeros(2, 1, LINE_HEIGHT, 160),),
@@ -47,7 +41,7 @@ def export_model(model: Recognizer, output_directory: Path, temperature: float =
         output_names=["probabilities"],
         dynamic_shapes=({0: "batch", 3: "width"},),
         opset_version=OPSET_VERSION,
-        optimize=False,  # The full optimizer folds batch norms, after which training could not resume.
+        optimize=False,  # The full optimizer renames weights, after which training could not resume.
         verbose=False,
     )
     assert program is not None
@@ -57,7 +51,6 @@ def export_model(model: Recognizer, output_directory: Path, temperature: float =
     model_proto = program.model_proto
     for node in model_proto.graph.node:
         node.ClearField("metadata_props")  # Stack traces with local file paths.
-    store_as_float16(model_proto.graph)
     output_directory.mkdir(parents=True, exist_ok=True)
     onnx.save(model_proto, output_directory / MODEL_FILE)
     characters = json.dumps(list(CHARACTERS), ensure_ascii=False, indent=2)
@@ -65,13 +58,14 @@ def export_model(model: Recognizer, output_directory: Path, temperature: float =
 
 
 def load_model(path: Path) -> Recognizer:
-    """Loads an exported .onnx model or a .pt checkpoint."""
+    """Loads an exported .onnx model, a .pt checkpoint or the directory of the PP-OCRv4 base weights."""
+    if path.is_dir():
+        return load_pretrained(path)
     model = Recognizer()
     if path.suffix != ".onnx":
         model.load_state_dict(torch.load(path, map_location="cpu"))
         return model
-    initializers = {tensor.name.removesuffix(".float16"): tensor for tensor in onnx.load(path).graph.initializer}
+    initializers = {tensor.name: tensor for tensor in onnx.load(path).graph.initializer}
     for name, tensor in model.state_dict().items():
-        if tensor.is_floating_point():
-            tensor.copy_(torch.tensor(numpy_helper.to_array(initializers[name])))
+        tensor.copy_(torch.tensor(numpy_helper.to_array(initializers[name])))
     return model

@@ -1,69 +1,76 @@
-"""Muon for the hidden weight matrices and AdamW for the other parameters, in a form that a CUDA graph can capture.
+"""SOAP (Vyas et al., 2024): Adam in the eigenbasis of each weight matrix's gradient covariance.
 
-torch.optim.Muon rejects convolution kernels, which hold most of this model's computation.
+Folding the batch norms leaves the network ill-conditioned, so SOAP learns more from each line than Adam does.
 """
 
-from collections import defaultdict
+from collections.abc import Iterable
 
 import torch
 from torch import Tensor
 
-from recognizer.model import Recognizer
-
-MOMENTUM = 0.95
-WEIGHT_DECAY = 0.08
+MOMENTUM = 0.9
+VARIANCE_DECAY = 0.98
+COVARIANCE_DECAY = 0.99
+EARLY_BASIS_STEPS = (6, 20, 50)
+BASIS_INTERVAL = 100
 MAX_GRADIENT_NORM = 1.0
-NEWTON_SCHULZ_COEFFICIENTS = (3.4445, -4.7750, 2.0315)
-NEWTON_SCHULZ_STEPS = 5
-# The typical RMS of an AdamW update, so that both optimizers can share one learning rate.
-UPDATE_RMS = 0.2
+MIN_PARAMETER_RMS = 0.01
+EPSILON = 1e-9
 
 
-def orthogonalize_matrices(matrices: Tensor) -> Tensor:
-    """Brings the singular values of each matrix in [count, rows, columns] close to 1."""
-    if matrices.shape[1] > matrices.shape[2]:
-        return orthogonalize_matrices(matrices.mT).mT
-    linear, cubic, quintic = NEWTON_SCHULZ_COEFFICIENTS
-    matrices = matrices / (matrices.norm(dim=(1, 2), keepdim=True) + 1e-12)
-    if matrices.is_cuda:
-        matrices = matrices.bfloat16()
-    for _ in range(NEWTON_SCHULZ_STEPS):
-        gram = matrices @ matrices.mT
-        polynomial = torch.baddbmm(gram, gram, gram, beta=cubic, alpha=quintic)
-        matrices = torch.baddbmm(matrices, polynomial, matrices, beta=linear)
-    return matrices.float()
+def compute_eigenbasis(covariance: Tensor) -> Tensor:
+    identity = torch.eye(len(covariance), device=covariance.device)
+    basis: Tensor = torch.linalg.eigh(covariance / (covariance.trace() + EPSILON) + EPSILON * identity).eigenvectors
+    return basis
+
+
+class AdamState:
+    def __init__(self, matrix: Tensor) -> None:
+        self.momentum, self.variance = torch.zeros_like(matrix), torch.zeros_like(matrix)
+
+    def compute_update(self, gradient: Tensor, step_count: int) -> Tensor:
+        self.momentum.lerp_(gradient, 1 - MOMENTUM)
+        self.variance.lerp_(gradient.square(), max(1 / step_count, 1 - VARIANCE_DECAY))
+        return self.momentum / (self.variance.sqrt() + EPSILON)
+
+
+class SoapState(AdamState):
+    """Keeps Adam's moments in the rotated coordinates."""
+
+    def __init__(self, matrix: Tensor) -> None:
+        super().__init__(matrix)
+        self.row_basis, self.column_basis = (torch.eye(size, device=matrix.device) for size in matrix.shape)
+        self.row_covariance, self.column_covariance = (matrix.new_zeros(size, size) for size in matrix.shape)
+
+    def update_bases(self) -> None:
+        row_basis, column_basis = compute_eigenbasis(self.row_covariance), compute_eigenbasis(self.column_covariance)
+        row_change, column_change = row_basis.T @ self.row_basis, self.column_basis.T @ column_basis
+        self.momentum = row_change @ self.momentum @ column_change
+        self.variance = row_change.square() @ self.variance @ column_change.square()
+        self.row_basis, self.column_basis = row_basis, column_basis
+
+    def compute_update(self, gradient: Tensor, step_count: int) -> Tensor:
+        self.row_covariance.addmm_(gradient, gradient.T, beta=COVARIANCE_DECAY)
+        self.column_covariance.addmm_(gradient.T, gradient, beta=COVARIANCE_DECAY)
+        if step_count in EARLY_BASIS_STEPS or step_count % BASIS_INTERVAL == 0:
+            self.update_bases()
+        update = super().compute_update(self.row_basis.T @ gradient @ self.column_basis, step_count)
+        return self.row_basis @ update @ self.column_basis.T
 
 
 class Optimizer:
-    def __init__(self, model: Recognizer) -> None:
-        self.parameters = list(model.parameters())
-        self.learning_rate = torch.zeros((), device=self.parameters[0].device)
-        self.weights_by_shape: dict[torch.Size, list[Tensor]] = defaultdict(list)
-        other_parameters = []
-        for name, parameter in model.named_parameters():
-            if parameter.ndim > 1 and parameter.shape[1] > 1 and not name.startswith("head"):
-                self.weights_by_shape[parameter.shape].append(parameter)
-            else:
-                other_parameters.append(parameter)
-        self.momenta = {
-            shape: self.learning_rate.new_zeros((len(weights), *shape)).flatten(2)
-            for shape, weights in self.weights_by_shape.items()
-        }
-        self.adam = torch.optim.AdamW(
-            other_parameters, self.learning_rate, (0.9, 0.99), fused=True, capturable=self.learning_rate.is_cuda
-        )
+    def __init__(self, parameters: Iterable[Tensor]) -> None:
+        self.parameters = [parameter for parameter in parameters if parameter.requires_grad]
+        matrices = [parameter.detach().reshape(len(parameter), -1) for parameter in self.parameters]
+        self.states = [SoapState(matrix) if matrix.shape[1] > 1 else AdamState(matrix) for matrix in matrices]
+        self.scales = [max(matrix.square().mean().sqrt().item(), MIN_PARAMETER_RMS) for matrix in matrices]
+        self.step_count = 0
 
-    @torch.no_grad()
-    def update_parameters(self) -> None:
-        torch.nn.utils.clip_grad_norm_(self.parameters, MAX_GRADIENT_NORM)
-        self.adam.step()
-        decay = 1 - WEIGHT_DECAY * self.learning_rate
-        for shape, weights in self.weights_by_shape.items():
-            gradients = torch.stack([weight.grad for weight in weights if weight.grad is not None]).flatten(2)
-            momentum = self.momenta[shape].lerp_(gradients, 1 - MOMENTUM)
-            updates = orthogonalize_matrices(gradients.lerp(momentum, MOMENTUM))
-            updates *= self.learning_rate * (UPDATE_RMS * max(updates.shape[1:]) ** 0.5)
-            for weight, update in zip(weights, updates, strict=True):
-                weight.mul_(decay).sub_(update.reshape(shape))
-        for parameter in self.parameters:
-            parameter.grad = None
+    def minimize_loss(self, loss: Tensor, learning_rate: float) -> None:
+        """Takes one step. `learning_rate` is relative to each parameter's initial RMS."""
+        gradients = torch.autograd.grad(loss, self.parameters)
+        clip_factor = (MAX_GRADIENT_NORM / torch.nn.utils.get_total_norm(gradients)).clamp(max=1)
+        self.step_count += 1
+        for parameter, gradient, state, scale in zip(self.parameters, gradients, self.states, self.scales, strict=True):
+            update = state.compute_update(clip_factor * gradient.reshape(len(gradient), -1), self.step_count)
+            parameter.data.sub_(update.reshape(parameter.shape), alpha=learning_rate * scale)

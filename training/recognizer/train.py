@@ -1,41 +1,38 @@
 """The training loop. Its schedule follows the clock, so a run ends on time on any hardware."""
 
 import math
+import multiprocessing
 import time
 from dataclasses import dataclass
 from pathlib import Path
+from statistics import fmean
 
 import cv2
 import torch
-from torch import Tensor, nn
-from torch.utils.data import DataLoader
+from torch import nn
 
-from recognizer.alignment import create_splicers
-from recognizer.batches import Batch, ChunkStream, ReplayPool
+from recognizer.augmentation import augment_batch
+from recognizer.batches import Batch, generate_batches
 from recognizer.bundle import Bundle
-from recognizer.evaluation import predict_lines, score_predictions
+from recognizer.evaluation import compute_loss, predict_lines, score_predictions
 from recognizer.model import Recognizer
 from recognizer.optimizer import Optimizer
-from recognizer.step import EagerStep, GraphedStep
 from recognizer.synthesis.mixture import LineMixture
 from recognizer.validation import create_validation_sets
 
-WARMUP_STEPS = 200
-# Batch statistics depend on the bucket width, so training ends with the running statistics that inference uses.
-FROZEN_NORM_RATE_FACTOR = 0.12
-NORM_MOMENTUM = 0.01
+WARMUP_STEPS = 20
+FROZEN_BLOCK_COUNT = 5
 
 
 @dataclass(frozen=True)
 class TrainingOptions:
-    minutes: float = 20.0
-    learning_rate: float = 1.5e-3
+    minutes: float = 60.0
+    learning_rate: float = 3e-3
     decay_fraction: float = 0.7
-    batch_columns: int = 96_000
-    reuse_factor: int = 3
-    worker_count: int = 14
-    report_count: int = 5
-    validation_count: int = 512
+    batch_columns: int = 3200
+    process_count: int = 3
+    report_count: int = 3
+    validation_count: int = 100
     seed: int = 1
 
 
@@ -49,69 +46,62 @@ def get_rate_factor(progress: float, decay_fraction: float) -> float:
     return remaining / decay_fraction if remaining < decay_fraction else 1.0
 
 
-def configure_libraries(device: torch.device) -> None:
-    cv2.setNumThreads(0)  # Each worker process has one core.
-    if device.type == "cuda":
-        torch.set_num_threads(1)
-        torch.set_float32_matmul_precision("high")
-        torch.backends.cuda.enable_cudnn_sdp(False)  # It compiles a kernel for each bucket width.
+def freeze_expensive_layers(model: Recognizer) -> None:
+    """The first blocks and the depthwise kernels hold few parameters but take most of a CPU's backward pass."""
+    depthwise = [module for module in model.modules() if isinstance(module, nn.Conv2d) and module.groups > 1]
+    for module in (model.stem, model.blocks[:FROZEN_BLOCK_COUNT], *depthwise):
+        module.requires_grad_(False)
 
 
 class Trainer:
-    def __init__(self, model: Recognizer, bundle: Bundle, options: TrainingOptions, is_resumed: bool = False) -> None:
+    """On a CPU, single-threaded processes update shared weights without locks (Hogwild). A GPU uses one process."""
+
+    def __init__(self, model: Recognizer, bundle: Bundle, options: TrainingOptions) -> None:
+        cv2.setNumThreads(0)
+        torch.set_num_threads(1)
+        torch.set_flush_denormal(True)
         self.options = options
         self.device = select_device()
-        configure_libraries(self.device)
-        self.model = model.to(self.device)
+        self.process_count = options.process_count if self.device.type == "cpu" else 1
+        freeze_expensive_layers(model)
         nn.utils.convert_conv2d_weight_memory_format(model, torch.channels_last)
-        mixture = LineMixture(bundle, options.seed)
-        mixture.enable_splicing(create_splicers(model, mixture.real_lines) if is_resumed else [])
-        torch.manual_seed(options.seed)
-        stream = ChunkStream(mixture, options.batch_columns // options.reuse_factor)
-        self.is_cuda = self.device.type == "cuda"
-        self.chunks = iter(
-            DataLoader(stream, None, num_workers=options.worker_count, prefetch_factor=8, pin_memory=self.is_cuda)
-        )
-        self.validation_sets = create_validation_sets(bundle, mixture, options.validation_count, self.device)
-        torch.manual_seed(options.seed)
-        self.optimizer = Optimizer(model)
-        self.pools: dict[int, ReplayPool] = {}
-        self.steps: dict[tuple[int, bool], EagerStep] = {}
-        self.step_count = self.line_count = 0
-        self.synthesis_wait = 0.0
+        self.model = model.to(self.device).share_memory()
+        self.optimizer = Optimizer(model.parameters())
+        self.mixture = LineMixture(bundle, options.seed)
+        self.validation_sets = create_validation_sets(bundle, self.mixture, options.validation_count)
+        self.batches = generate_batches(self.mixture, options.batch_columns)
+        self.line_count = multiprocessing.Value("q", 0)
+        self.start_time = time.monotonic()
 
-    def draw_batch(self) -> Batch:
-        start_time = time.monotonic()
-        chunk = Batch(*next(self.chunks))
-        self.synthesis_wait += time.monotonic() - start_time
-        width = chunk.coverage.shape[3]
-        if width not in self.pools:
-            self.pools[width] = ReplayPool(chunk, self.device)
-        self.pools[width].add_chunk(chunk)
-        return self.pools[width].sample_batch(self.options.reuse_factor)
+    def get_progress(self) -> float:
+        return (time.monotonic() - self.start_time) / (60 * self.options.minutes)
 
-    def set_training_mode(self, is_norm_frozen: bool) -> None:
-        self.model.train()
-        for module in self.model.modules():
-            if isinstance(module, nn.BatchNorm2d):
-                module.train(not is_norm_frozen)
-                module.momentum = NORM_MOMENTUM
+    def prepare_process(self, process_index: int) -> None:
+        seed = self.options.seed * self.process_count + process_index
+        torch.manual_seed(seed)
+        self.mixture.random.seed(seed)
+        self.mixture.select_shard(process_index, self.process_count)
 
-    def run_step(self, progress: float) -> Tensor:
-        batch = self.draw_batch()
-        self.step_count += 1
-        self.line_count += len(batch.labels)
-        rate_factor = get_rate_factor(progress, self.options.decay_fraction)
-        self.optimizer.learning_rate.fill_(
-            self.options.learning_rate * min(rate_factor, self.step_count / WARMUP_STEPS)
-        )
-        is_norm_frozen = rate_factor < FROZEN_NORM_RATE_FACTOR
-        self.set_training_mode(is_norm_frozen)
-        key = (batch.coverage.shape[3], is_norm_frozen)
-        if key not in self.steps:
-            model, optimizer = self.model, self.optimizer
-            self.steps[key] = GraphedStep(model, optimizer, batch) if self.is_cuda else EagerStep(model, optimizer)
-        return self.steps[key].train_batch(batch)
+    def run_step(self) -> float:
+        batch = Batch._make(tensor.to(self.device) for tensor in next(self.batches))
+        loss = compute_loss(self.model(augment_batch(batch)).log_softmax(-1), batch.labels)
+        warmup_factor = (self.optimizer.step_count + 1) / WARMUP_STEPS
+        rate_factor = min(warmup_factor, get_rate_factor(self.get_progress(), self.options.decay_fraction))
+        self.optimizer.minimize_loss(loss, self.options.learning_rate * rate_factor)
+        with self.line_count.get_lock():
+            self.line_count.value += len(batch.labels)
+        return loss.item()
+
+    def train_until(self, progress: float) -> float:
+        """Returns the mean loss."""
+        losses = [self.run_step()]
+        while self.get_progress() < progress:
+            losses.append(self.run_step())
+        return fmean(losses)
+
+    def run_worker(self, process_index: int) -> None:
+        self.prepare_process(process_index)
+        self.train_until(1)
 
     def validate_model(self) -> float:
         """Prints each validation set's score and returns the sum of their character error rates."""
@@ -124,16 +114,15 @@ class Trainer:
     def train_model(self, output_directory: Path) -> None:
         """Writes last.pt at each report, and best.pt when the validation error is the lowest so far."""
         output_directory.mkdir(parents=True, exist_ok=True)
-        duration, start_time, best_error = 60 * self.options.minutes, time.monotonic(), math.inf
+        for process_index in range(1, self.process_count):
+            multiprocessing.get_context("fork").Process(
+                target=self.run_worker, args=(process_index,), daemon=True
+            ).start()
+        self.prepare_process(0)
+        best_error = math.inf
         for report_number in range(1, self.options.report_count + 1):
-            report_time = start_time + duration * report_number / self.options.report_count
-            losses: list[Tensor] = []
-            while not losses or time.monotonic() < report_time:
-                losses.append(self.run_step((time.monotonic() - start_time) / duration))
-            print(
-                f"{time.monotonic() - start_time:.0f} s ({self.synthesis_wait:.0f} s waiting for synthesis): "
-                f"{self.step_count} steps, {self.line_count} lines, loss {torch.stack(losses).mean():.4f}"
-            )
+            loss = self.train_until(report_number / self.options.report_count)
+            print(f"{self.get_progress():.0%}: {self.line_count.value} lines, loss {loss:.4f}", flush=True)
             torch.save(self.model.state_dict(), output_directory / "last.pt")
             if (error := self.validate_model()) < best_error:
                 best_error = error

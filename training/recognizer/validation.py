@@ -9,7 +9,7 @@ import torch
 from PIL import Image, ImageDraw
 
 from recognizer.augmentation import augment_batch
-from recognizer.batches import Batch, is_legible, stack_samples
+from recognizer.batches import is_legible, stack_samples
 from recognizer.bundle import Bundle, FontFile
 from recognizer.charset import restrict_text
 from recognizer.lines import LINE_HEIGHT, Line, resize_image
@@ -20,21 +20,17 @@ from recognizer.synthesis.typeset import load_font, load_typeface, typeset_handw
 VALIDATION_SEED = 20_000
 
 
-def synthesize_lines(sample_line: Callable[[], Sample], count: int, device: torch.device) -> list[Line]:
+def synthesize_lines(sample_line: Callable[[], Sample], count: int) -> list[Line]:
     samples = [sample for sample in (sample_line() for _ in range(count)) if is_legible(sample)]
-    batch = stack_samples(samples, max(sample.coverage.shape[1] for sample in samples))
-    images = augment_batch(Batch._make(tensor.to(device) for tensor in batch))
-    pixels = ((images[:, 0] + 1) * 127.5).round().byte().cpu().numpy()
+    images = (augment_batch(stack_samples([sample], sample.coverage.shape[1]))[0, 0] for sample in samples)
     return [
-        Line(image[:, : sample.coverage.shape[1]], sample.text, sample.medium.name.lower())
-        for image, sample in zip(pixels, samples, strict=True)
+        Line(((image + 1) * 127.5).round().byte().numpy(), sample.text, sample.medium.name.lower())
+        for image, sample in zip(images, samples, strict=True)
     ]
 
 
-def create_validation_sets(
-    bundle: Bundle, mixture: LineMixture, count: int, device: torch.device
-) -> dict[str, list[Line]]:
-    """The synthetic sets have `count` lines, degraded as heavily as in training. Reseeds `mixture` and PyTorch."""
+def create_validation_sets(bundle: Bundle, mixture: LineMixture, count: int) -> dict[str, list[Line]]:
+    """Returns `count` augmented lines per synthetic set and twice as many real ones. Reseeds `mixture` and PyTorch."""
     random = mixture.random
     random.seed(VALIDATION_SEED)
     torch.manual_seed(VALIDATION_SEED)
@@ -52,11 +48,11 @@ def create_validation_sets(
         return mixture.frame_print(mixture.printer.render_plain(text, "validation_print"))
 
     return {
-        "real": mixture.validation_lines,
-        "pen": synthesize_lines(lambda: sample_pen_line("spanish_line"), count, device),
-        "phones": synthesize_lines(lambda: sample_pen_line("phone"), count, device),
-        "fonts": synthesize_lines(sample_font_line, count, device),
-        "print": synthesize_lines(sample_print, count, device),
+        "real": random.sample(mixture.validation_lines, min(2 * count, len(mixture.validation_lines))),
+        "pen": synthesize_lines(lambda: sample_pen_line("spanish_line"), count),
+        "phones": synthesize_lines(lambda: sample_pen_line("phone"), count),
+        "fonts": synthesize_lines(sample_font_line, count),
+        "print": synthesize_lines(sample_print, count),
     }
 
 

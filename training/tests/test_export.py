@@ -14,9 +14,9 @@ TEMPERATURE = 1.5
 @pytest.fixture(scope="module")
 def model() -> Recognizer:
     torch.manual_seed(0)
-    model = Recognizer()
-    model(torch.randn(2, 1, 48, 64))  # Moves the batch norm statistics away from their defaults.
-    return model.eval().requires_grad_(False)
+    model = Recognizer().requires_grad_(False)
+    model.stem.weight[0] = 1e-39
+    return model
 
 
 @pytest.fixture(scope="module")
@@ -26,16 +26,20 @@ def model_path(model: Recognizer, tmp_path_factory: pytest.TempPathFactory) -> P
     return output_directory / MODEL_FILE
 
 
-@pytest.mark.parametrize(("batch_size", "width"), [(1, 5), (1, 37), (3, 400)])
+@pytest.mark.parametrize(("batch_size", "width"), [(1, 8), (1, 37), (3, 400)])
 def test_onnx_runtime_matches_pytorch(model: Recognizer, model_path: Path, batch_size: int, width: int) -> None:
     images = torch.rand(batch_size, 1, 48, width) * 2 - 1
     [actual] = onnxruntime.InferenceSession(model_path).run(None, {"images": images.numpy()})
-    np.testing.assert_allclose(actual, (model(images) / TEMPERATURE).softmax(-1).numpy(), rtol=0.01)
+    np.testing.assert_allclose(actual, (model(images) / TEMPERATURE).softmax(-1).numpy(), rtol=1e-4)
 
 
 def test_an_exported_model_loads_as_a_checkpoint(model: Recognizer, model_path: Path) -> None:
     images = torch.rand(1, 1, 48, 80)
-    torch.testing.assert_close(load_model(model_path).eval()(images), model(images) / TEMPERATURE, atol=0.01, rtol=0)
+    torch.testing.assert_close(load_model(model_path)(images), model(images) / TEMPERATURE)
+
+
+def test_subnormal_weights_are_exported_as_zero(model_path: Path) -> None:
+    assert not load_model(model_path).stem.weight[0].any()
 
 
 def test_an_exported_model_holds_no_source_paths(model_path: Path) -> None:

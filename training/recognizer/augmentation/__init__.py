@@ -1,7 +1,4 @@
-"""Turns batches of ink coverage into photographs and screenshots, on the training device.
-
-Nothing here copies between host and device or branches on tensor values, so a CUDA graph can capture it.
-"""
+"""Turns batches of ink coverage into photographs and screenshots, on the training device."""
 
 import torch
 from torch import Tensor
@@ -23,6 +20,8 @@ def augment_batch(batch: Batch) -> Tensor:
     coverage = warp_elastically(coverage, is_photo * (1 - 0.8 * is_print))
     coverage = vary_ink(coverage, is_photo * (1 - 0.35 * is_real - 0.2 * is_print))
     images = draw_paper(coverage, is_photo, ruling_probability=0.65 - 0.3 * is_real - 0.62 * is_print)
-    images = reduce_resolution(blur_randomly(images, is_photo), is_print, is_photo)
+    images = reduce_resolution(blur_randomly(images, is_photo), is_photo)
+    # Real lines already carry their own paper and camera, so half of them stay as they are.
+    images = torch.lerp(adjust_tones(images), 1 - batch.coverage / 255, sample_mask(images, 0.15 + 0.35 * is_real))
     columns = torch.arange(images.shape[3], device=images.device)
-    return (2 * adjust_tones(images) - 1) * (columns < batch.widths.view(-1, 1, 1, 1))
+    return (2 * images - 1) * (columns < batch.widths.view(-1, 1, 1, 1))

@@ -10,9 +10,10 @@ from torch.nn import functional
 from recognizer.augmentation.random_fields import blur_images, resample_images, sample_mask, sample_uniform
 
 JPEG_BLOCK_SIZE = 8
-# The crop's height in the source image, with the share of a batch that gets it. Only print is legible below 18 px.
-SHARE_BY_SOURCE_HEIGHT = {11: 0.012, 13: 0.025, 15: 0.028, 19: 0.06, 24: 0.11, 30: 0.16, 38: 0.2, 48: 0.405}
-TINY_PRINT_PROBABILITY = 0.4
+# The crop's height in the source image. Only print is legible below 18 px.
+SOURCE_HEIGHTS = (20, 25, 30, 38, 38, 48, 48, 48)
+TINY_PRINT_HEIGHTS = (11, 12, 13, 14, 16, 18)
+TINY_PRINT_PROBABILITY = 0.5
 
 
 @cache
@@ -41,22 +42,19 @@ def blur_randomly(images: Tensor, strength: Tensor) -> Tensor:
     return torch.lerp(images, shaken, sample_uniform(images, 0, 1) * sample_mask(images, 0.06) * strength)
 
 
-def reduce_resolution(images: Tensor, is_print: Tensor, is_photo: Tensor) -> Tensor:
+def reduce_resolution(images: Tensor, is_photo: Tensor) -> Tensor:
     """Shrinks each image to a source height, adds sensor noise and compression there, and enlarges it again."""
-    batch_size, _, height, width = images.shape
-    is_tiny = is_print * sample_mask(images, TINY_PRINT_PROBABILITY)
-    order = (sample_uniform(images, 0, 1) - is_tiny * (2 - 0.4 * is_photo)).flatten().argsort()
-    noise_levels = sample_uniform(images, 0, 0.26) ** 2 * is_photo
-    result = images.clone()
-    start = 0.0
-    for source_height, share in SHARE_BY_SOURCE_HEIGHT.items():
-        indices = order[round(start * batch_size) : round((start + share) * batch_size)]
-        start += share
-        if len(indices) > 0:
-            source = resample_images(images[indices], source_height, round(width * source_height / height))
-            source = compress_images(source + torch.randn_like(source) * noise_levels[indices])
-            result.index_copy_(0, indices, resample_images(source, height, width))
-    return result
+    _, _, height, width = images.shape
+    tiny_mask = (1 - is_photo) * sample_mask(images, TINY_PRINT_PROBABILITY)
+    noise_levels = sample_uniform(images, 0, 0.22) ** 2 * is_photo
+    results = []
+    for image, is_tiny, noise_level in zip(images.unsqueeze(1), tiny_mask, noise_levels, strict=True):
+        heights = TINY_PRINT_HEIGHTS if is_tiny else SOURCE_HEIGHTS
+        source_height = heights[torch.randint(len(heights), ())]
+        source = resample_images(image, source_height, round(width * source_height / height))
+        source = compress_images(source + torch.randn_like(source) * noise_level)
+        results.append(resample_images(source, height, width))
+    return torch.cat(results)
 
 
 def adjust_tones(images: Tensor) -> Tensor:
@@ -66,6 +64,6 @@ def adjust_tones(images: Tensor) -> Tensor:
     black_level = darkest + sample_uniform(images, -0.05, 0.12)
     images = ((images - black_level) / (sample_uniform(images, 0.9, 1.04) - black_level)).clamp(0, 1)
     images = images ** sample_uniform(images, -0.3, 0.3).exp()
-    lost_contrast = sample_uniform(images, 0, 0.75) * sample_mask(images, 0.25)
+    lost_contrast = sample_uniform(images, 0, 0.6) * sample_mask(images, 0.12)
     images = images * (1 - lost_contrast) + lost_contrast * sample_uniform(images, 0.1, 1)
-    return torch.lerp(images, 1 - images, sample_mask(images, 0.04))
+    return torch.lerp(images, 1 - images, sample_mask(images, 0.02))

@@ -17,14 +17,12 @@ from recognizer.synthesis.pen import render_pen_line
 from recognizer.synthesis.pen_glyphs import create_alphabet
 from recognizer.synthesis.printed import PrintRenderer
 from recognizer.synthesis.scanned import extract_coverage, render_scanned_number
-from recognizer.synthesis.splicing import Splicer
 from recognizer.synthesis.text import TextGenerator
 from recognizer.synthesis.typeset import load_typeface, typeset_handwriting
 
 VALIDATION_PERCENT = 5
 DIGIT_SOURCE = "swiss-digits"
 MAX_TEXT_LENGTH = 64
-SPLICED_LINE_WEIGHT = 16
 
 
 class Medium(IntEnum):
@@ -53,7 +51,6 @@ class LineMixture:
         self.pen_alphabets, self.validation_alphabets = alphabets[1:-1], [alphabets[0], alphabets[-1]]
         self.real_lines: list[Line] = []
         self.validation_lines: list[Line] = []
-        self.splicers: list[Splicer] = []
         self.digit_images: dict[str, list[Array]] = defaultdict(list)
         for line in map(EncodedLine.decode_line, bundle.real_lines):
             if line.group.startswith(DIGIT_SOURCE):
@@ -65,21 +62,16 @@ class LineMixture:
         foreign_words = sorted({word for line in self.real_lines for word in line.text.split() if "ß" not in word})
         self.texts = TextGenerator(bundle.word_counts, foreign_words, self.random)
         self.weight_by_source = {
-            self.sample_real_line: 20,
-            self.sample_pen_line: 28,
+            self.sample_real_line: 34,
+            self.sample_pen_line: 34,
             self.sample_scanned_number: 5,
-            self.sample_handwriting_font: 23,
-            self.sample_print: 23.5,
+            self.sample_handwriting_font: 13,
+            self.sample_print: 13.5,
             self.sample_blank: 0.5,
         }
 
-    def enable_splicing(self, splicers: list[Splicer]) -> None:
-        self.splicers = splicers
-        self.weight_by_source[self.sample_spliced_line] = SPLICED_LINE_WEIGHT if splicers else 0
-
     def select_shard(self, shard_index: int, shard_count: int) -> None:
-        """Divides splicers and the large font groups between processes, so that each is prepared once."""
-        self.splicers = self.splicers[shard_index::shard_count] or self.splicers
+        """Divides the large font groups between processes, so that each font is rasterized once."""
         for group in ("handwriting", "script", "print"):
             self.fonts[group] = self.fonts[group][shard_index::shard_count] or self.fonts[group]
 
@@ -101,17 +93,8 @@ class LineMixture:
         coverage = extract_coverage(line.image, flatten_paper=self.random.random() < 0.6)
         return Sample(crop_real_line(coverage, self.random), line.text, Medium.REAL_HANDWRITING)
 
-    def sample_spliced_line(self) -> Sample:
-        splicer = self.random.choice(self.splicers)
-        if self.random.random() < 0.25:
-            text = " ".join(self.random.choices(splicer.words, k=self.random.randint(1, 4)))
-        else:
-            text = self.texts.generate_text("alphabetic_line")
-        ink = splicer.splice_text(text, self.random)
-        return Sample(crop_handwriting(ink, self.random), ink.text, Medium.REAL_HANDWRITING)
-
     def sample_pen_line(self) -> Sample:
-        text = self.generate_text("number_line" if self.random.random() < 0.1 else "line")
+        text = self.generate_text("line")
         return self.frame_handwriting(render_pen_line(text, self.pen_alphabets, self.random))
 
     def sample_scanned_number(self) -> Sample:
