@@ -9,9 +9,9 @@ const MIN_PREFIX_PROBABILITY = 0.0002
 
 export interface Hypothesis {
   text: string
-  /** The recognizer's log-likelihood plus `languageScore`. */
+  logLikelihood: number
+  /** `logLikelihood` plus the language model's score. */
   score: number
-  languageScore: number
 }
 
 interface PrefixNode {
@@ -95,8 +95,7 @@ export function searchBeam({ rows, symbols }: Lattice, state: LanguageState): Hy
     .map((entry) => {
       const { text, state } = entry.node
       const logLikelihood = logScale + Math.log(getTotal(entry)) - state.score
-      const languageScore = state.getFinalScore()
-      return { text, score: logLikelihood + languageScore, languageScore }
+      return { text, logLikelihood, score: logLikelihood + state.getFinalScore() }
     })
     .sort((first, second) => second.score - first.score)
 }

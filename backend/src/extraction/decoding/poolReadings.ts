@@ -8,11 +8,12 @@ const TEMPERATURE = 1
 const MIN_VIEW_PROBABILITY = 0.0005
 /** Of each further view, relative to the first. */
 const OTHER_VIEW_WEIGHT = 0.9
-const ADVANTAGE_GAIN = 0.8
-const MAX_LOG_WEIGHT = 1.5
+const SCORE_GAIN = 0.7
+const LIKELIHOOD_GAIN = 0.8
+const MAX_LOG_WEIGHT = 2
 const MIN_CANDIDATE_PROBABILITY = 0.001
 
-export interface PooledValue<Candidate extends Reading> {
+interface PooledValue<Candidate extends Reading> {
   reading: Candidate
   probability: number
 }
@@ -30,10 +31,11 @@ function groupReadings<Candidate extends Reading>(readings: readonly Candidate[]
 
 /** A view counts for more when its best reading is clearer and more plausible than the first's. */
 function getViewWeight(best: Reading, firstBest: Reading): number {
-  const advantage = (best.score - firstBest.score) / Math.sqrt(1 + firstBest.key.length)
-  return (
-    OTHER_VIEW_WEIGHT * Math.exp(clamp(ADVANTAGE_GAIN * advantage, -MAX_LOG_WEIGHT, MAX_LOG_WEIGHT))
-  )
+  const advantage =
+    SCORE_GAIN * (best.score - firstBest.score) +
+    LIKELIHOOD_GAIN * (best.logLikelihood - firstBest.logLikelihood)
+  const logWeight = advantage / Math.sqrt(1 + firstBest.key.length)
+  return OTHER_VIEW_WEIGHT * Math.exp(clamp(logWeight, -MAX_LOG_WEIGHT, MAX_LOG_WEIGHT))
 }
 
 /**

@@ -2,7 +2,7 @@ import { cleanPhone } from "../../domain/phone.ts"
 import { cleanRut } from "../../domain/rut.ts"
 import { findComuna } from "../../domain/comunas.ts"
 import type { FieldKind } from "../types.ts"
-import { type Hypothesis, searchBeam } from "./beamSearch.ts"
+import { searchBeam } from "./beamSearch.ts"
 import {
   alignText,
   type Emission,
@@ -24,6 +24,9 @@ import {
 } from "./symbolMaps.ts"
 import { getValueScore } from "./valueScore.ts"
 
+const LANGUAGE_WEIGHT = 0.85
+/** A free table may hold codes and other languages, and its kinds are only inferred. */
+const FREE_TABLE_LANGUAGE_WEIGHT = 0.65
 /** The log-probability that a district is one particular place outside DISTRICT_SPELLINGS. */
 const UNLISTED_DISTRICT_SCORE = -8
 const UNLISTED_LETTER_SCORE = -2
@@ -43,6 +46,8 @@ export interface Reading {
   key: string
   /** The logarithm of the unnormalized posterior probability. */
   score: number
+  /** The recognizer's part of `score`. */
+  logLikelihood: number
   /** How much less likely the recognizer finds it than its own best reading, as a logarithm. */
   correction: number
   getText(): string
@@ -57,8 +62,8 @@ function compareScores(first: Reading, second: Reading): number {
   return second.score - first.score
 }
 
-function getCorrection(greedyLogLikelihood: number, { score, languageScore }: Hypothesis): number {
-  return Math.max(0, greedyLogLikelihood - (score - languageScore))
+function getEvidence(logLikelihood: number, greedyLogLikelihood: number) {
+  return { logLikelihood, correction: Math.max(0, greedyLogLikelihood - logLikelihood) }
 }
 
 /** The readings of `frames` as written, best first. */
@@ -69,14 +74,15 @@ export function readText(
 ): TextReading[] {
   const lattice = mergeSymbols(frames, mapTextSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
-  return searchBeam(lattice, createTextState(kind, options.expectedTexts))
+  const weight = options.keepsWrittenForm ? FREE_TABLE_LANGUAGE_WEIGHT : LANGUAGE_WEIGHT
+  return searchBeam(lattice, createTextState(kind, weight, options.expectedTexts))
     .map((hypothesis) => {
       const text = hypothesis.text.trim()
       const getEmissions = () => restoreCharacters(frames, alignText(lattice, hypothesis.text))
       return {
         key: getComparisonKey(text),
         score: hypothesis.score + getValueScore(text, kind) + (options.getColumnScore?.(text) ?? 0),
-        correction: getCorrection(greedyLogLikelihood, hypothesis),
+        ...getEvidence(hypothesis.logLikelihood, greedyLogLikelihood),
         frameCount: frames.rows.length,
         getEmissions,
         getText: () => getEmittedText(getEmissions()).trim(),
@@ -98,9 +104,9 @@ function readDigits(frames: Lattice, kind: "phone" | "rut"): Reading[] {
   return searchBeam(lattice, grammar).map((hypothesis) => ({
     key: clean(hypothesis.text).value,
     score: hypothesis.score,
-    correction: getCorrection(greedyLogLikelihood, hypothesis),
+    ...getEvidence(hypothesis.logLikelihood, greedyLogLikelihood),
     getText: () =>
-      hypothesis.languageScore > 0 && clean(hypothesis.text).isValid
+      hypothesis.score > hypothesis.logLikelihood && clean(hypothesis.text).isValid
         ? hypothesis.text
         : readText(frames, kind)[0].getText(),
   }))
@@ -111,19 +117,14 @@ function readDistrict(frames: Lattice): Reading[] {
   const lattice = mergeSymbols(frames, mapAlphanumericSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
   const listed = DISTRICT_SPELLINGS.map(({ spelling, name, prior }) => {
-    const loss = greedyLogLikelihood - getLogLikelihood(lattice, spelling.replaceAll(" ", ""))
-    const correction = Math.max(0, loss)
-    return {
-      key: name,
-      score: greedyLogLikelihood - loss + Math.log(prior),
-      correction,
-      getText: () => name,
-    }
+    const logLikelihood = getLogLikelihood(lattice, spelling.replaceAll(" ", ""))
+    const evidence = getEvidence(logLikelihood, greedyLogLikelihood)
+    return { key: name, score: logLikelihood + Math.log(prior), ...evidence, getText: () => name }
   })
   const [written] = readText(frames, "district")
   const name = findComuna(written.key)
   const spellingScore = name ? 0 : UNLISTED_LETTER_SCORE * written.key.length
-  const score = greedyLogLikelihood - written.correction + UNLISTED_DISTRICT_SCORE + spellingScore
+  const score = written.logLikelihood + UNLISTED_DISTRICT_SCORE + spellingScore
   return [...listed, { ...written, key: name ?? written.key, score }].sort(compareScores)
 }
 

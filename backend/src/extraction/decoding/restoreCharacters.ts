@@ -5,6 +5,8 @@ import { mapTextSymbols } from "./symbolMaps.ts"
 
 /** "WhatsApp" keeps its mixed case only when no regular casing is within this log-likelihood. */
 const MAX_CASING_LOSS = 6
+/** An unclear diacritic is more likely one that Spanish uses often. */
+const RARE_LETTER_SCORE = -4
 
 interface Variant {
   text: string
@@ -18,7 +20,8 @@ function getVariants({ symbols: alphabet, rows }: Lattice, emission: Emission): 
   const variants: Variant[] = []
   alphabet.forEach((text, index) => {
     if (symbols[symbolIndexes[index]] !== emission.text) return
-    variants.push({ text, logProbability: Math.log(sumBy(frames, (row) => row[index])) })
+    const prior = /[a-záéíóúñ]/i.test(text) ? 0 : RARE_LETTER_SCORE
+    variants.push({ text, logProbability: prior + Math.log(sumBy(frames, (row) => row[index])) })
   })
   return variants.sort((first, second) => second.logProbability - first.logProbability)
 }

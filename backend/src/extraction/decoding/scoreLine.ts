@@ -33,7 +33,7 @@ export function getReadingScore(line: TextLine, text: string): number {
 
 /** The log-likelihood of `line` as a value of `kind`. Comparable across kinds for one line. */
 export function getFieldScore(line: TextLine, kind: FieldKind): number {
-  const start = createTextState(kind)
+  const start = createTextState(kind, 1)
   if (isRecognizedLine(line)) {
     return searchBeam(mergeSymbols(createLattice([line]), mapTextSymbols), start)[0].score
   }

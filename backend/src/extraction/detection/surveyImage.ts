@@ -35,7 +35,7 @@ function getSurveyScale(size: Size): number {
   return Math.max(minimum, getScaleForPixelCount(size, SURVEY_PIXEL_COUNT))
 }
 
-export function summarizeTextMap(map: Bitmap, gray: Bitmap): Survey {
+function summarizeTextMap(map: Bitmap, gray: Bitmap): Survey {
   const cores = findTextCores(map)
   const axes = cores.map(getPrincipalAxis)
   const elongated = axes.filter((axis) => axis.length >= MIN_ELONGATION * axis.thickness)

@@ -14,20 +14,19 @@ import {
 } from "./phraseModel.ts"
 import { appendToContext, getSpellingProbability, SPELLING_SYMBOLS } from "./spellingModel.ts"
 
-const LANGUAGE_WEIGHT = 0.85
 // The bonuses offset the cost of an average character, so that short readings have no advantage.
 const CHARACTER_BONUS = 2.7
 const DIGIT_BONUS = 3
 const SEPARATOR_BONUS = 2.5
 const TOKEN_BONUS = 1.5
-/** The share of unlisted words that are codes or initials, which no spelling rule governs. */
-const CODE_SHARE = 0.3
+/** How often, relative to unlisted words, a word is a code, which no spelling rule governs. */
+const CODE_SHARE = 0.7
 const CODE_END_PROBABILITY = 0.45
 const CODE_LETTER_PROBABILITY = (1 - CODE_END_PROBABILITY) / (SPELLING_SYMBOLS.length - 1)
 const DIGIT_PROBABILITY = 0.1
 const NUMBER_END_PROBABILITY = 0.26
 /** Of a letter and a digit with nothing between them, as in "x2". */
-const JUNCTION_PROBABILITY = 0.03
+const JUNCTION_PROBABILITY = 0.12
 const SPACE_PROBABILITY = 0.6
 const PUNCTUATION = ".,:-/#$+%()@"
 const PUNCTUATION_PROBABILITY = 0.04
@@ -42,6 +41,7 @@ type TokenType = "word" | "number" | "separator"
 interface TextModel {
   profile: FieldProfile
   rootCursors: PhraseCursor[]
+  weight: number
 }
 
 /** Text is a sequence of tokens. A word is drawn from a phrase model or spelled letter by letter. */
@@ -152,7 +152,7 @@ class TextState implements LanguageState {
     private readonly bonus: number,
   ) {
     const logProbability = prefix.logProbability + Math.log(getWordProbability(prefix))
-    this.score = LANGUAGE_WEIGHT * (logProbability + bonus)
+    this.score = model.weight * (logProbability + bonus)
   }
 
   advance(symbol: string): TextState {
@@ -161,7 +161,7 @@ class TextState implements LanguageState {
   }
 
   getFinalScore(): number {
-    return LANGUAGE_WEIGHT * (endToken(this.prefix, 1).logProbability + this.bonus)
+    return this.model.weight * (endToken(this.prefix, 1).logProbability + this.bonus)
   }
 }
 
@@ -180,14 +180,15 @@ function createExpectedCursor(texts: readonly string[]): PhraseCursor {
   )
 }
 
-/** The language model of `kind` at the start of a value. It favours `expectedTexts`. */
+/** The language model of `kind` at the start of a value. Its scores are multiplied by `weight`. */
 export function createTextState(
   kind: FieldKind,
+  weight: number,
   expectedTexts: readonly string[] = [],
 ): LanguageState {
   const profile = FIELD_PROFILES[kind]
   const rootCursors = [...getRootCursors(profile), createExpectedCursor(expectedTexts)]
-  return new TextState({ profile, rootCursors }, createPrefix("separator", 0, []), 0)
+  return new TextState({ profile, rootCursors, weight }, createPrefix("separator", 0, []), 0)
 }
 
 /** Whether a phrase model of `kind` lists the folded `word`. */
