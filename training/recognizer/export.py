@@ -17,8 +17,6 @@ from recognizer.pretrained import load_pretrained
 MODEL_FILE = "recognizer.onnx"
 CHARACTERS_FILE = "characters.json"
 OPSET_VERSION = 18
-# The base model has near-zero weights whose subnormal products slow inference about tenfold.
-MIN_WEIGHT = 1e-9
 
 
 class SoftmaxRecognizer(Recognizer):
@@ -32,8 +30,6 @@ def export_model(model: Recognizer, output_directory: Path, temperature: float =
     exported.load_state_dict(model.state_dict())
     for parameter in exported.head.parameters():
         parameter.data /= temperature
-    for parameter in exported.parameters():
-        parameter.data[parameter.abs() < MIN_WEIGHT] = 0
     program = torch.onnx.export(
         exported,
         (torch.zeros(2, 1, LINE_HEIGHT, 160),),

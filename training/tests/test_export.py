@@ -14,9 +14,7 @@ TEMPERATURE = 1.5
 @pytest.fixture(scope="module")
 def model() -> Recognizer:
     torch.manual_seed(0)
-    model = Recognizer().requires_grad_(False)
-    model.stem.weight[0] = 1e-39
-    return model
+    return Recognizer().requires_grad_(False)
 
 
 @pytest.fixture(scope="module")
@@ -36,10 +34,6 @@ def test_onnx_runtime_matches_pytorch(model: Recognizer, model_path: Path, batch
 def test_an_exported_model_loads_as_a_checkpoint(model: Recognizer, model_path: Path) -> None:
     images = torch.rand(1, 1, 48, 80)
     torch.testing.assert_close(load_model(model_path)(images), model(images) / TEMPERATURE)
-
-
-def test_subnormal_weights_are_exported_as_zero(model_path: Path) -> None:
-    assert not load_model(model_path).stem.weight[0].any()
 
 
 def test_an_exported_model_holds_no_source_paths(model_path: Path) -> None:
