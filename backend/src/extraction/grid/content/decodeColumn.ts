@@ -7,7 +7,7 @@ import type { GridCell } from "../types.ts"
 import { inferColumnKind } from "./columnKind.ts"
 import { createColumnProfile } from "./columnProfile.ts"
 import { COMMON_HEADER_WORDS } from "./header.ts"
-import { restoreSymbols } from "./restoreSymbols.ts"
+import { restoreSymbols, suggestSymbols } from "./restoreSymbols.ts"
 
 /** Only a cell whose characters are all this probable may suggest its text to other cells. */
 const MIN_CLEAR_PROBABILITY = 0.8
@@ -43,6 +43,7 @@ export function decodeColumn(cells: GridCell[], page: Page): ExtractedCell[] {
   const texts = restoreSymbols(cells)
   const clearTexts = cells.map((cell, index) => (isClear(cell) ? texts[index] : ""))
   const kind = inferColumnKind(texts)
+  const suggestions = suggestSymbols(cells)
   const profile = createColumnProfile(texts)
   return cells.map((gridCell, index) => {
     const expectedTexts = [
@@ -51,6 +52,10 @@ export function decodeColumn(cells: GridCell[], page: Page): ExtractedCell[] {
     ].filter(Boolean)
     const getColumnScore = (text: string) => profile.getScore(text, texts[index])
     const cell = decodeGridCell(gridCell, kind, page, { expectedTexts, getColumnScore })
+    const suggestion = suggestions[index]
+    if (suggestion !== texts[index] && suggestion !== cell.text) {
+      return flagCell({ ...cell, alternatives: [suggestion] }, "unclearDigit")
+    }
     return profile.breaksFormat(cell.text) ? flagCell(cell, "unclearDigit") : cell
   })
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest"
 import { createLineFromText } from "../../textLine.ts"
 import type { GridCell } from "../types.ts"
-import { restoreSymbols } from "./restoreSymbols.ts"
+import { restoreSymbols, suggestSymbols } from "./restoreSymbols.ts"
 
 const ALPHABET = ["", ..."0123456789.$ "]
 const TEXTS = ["824.650", "87.950", "813.210"]
@@ -31,5 +31,12 @@ describe("restoreSymbols", () => {
 
   it("leaves clear leading digits alone", () => {
     expect(restoreSymbols(TEXTS.map((text) => createPriceCell(text, 0.001)))).toEqual(TEXTS)
+  })
+})
+
+describe("suggestSymbols", () => {
+  it("suggests a currency sign that is too unlikely to restore", () => {
+    const cells = TEXTS.map((text) => createPriceCell(text, 0.02))
+    expect([restoreSymbols(cells)[0], suggestSymbols(cells)[0]]).toEqual(["824.650", "$24.650"])
   })
 })

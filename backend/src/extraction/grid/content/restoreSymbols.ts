@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit"
+import { median, sum } from "es-toolkit"
 import { getLogLikelihood } from "../../decoding/ctc.ts"
 import { createLattice, isRecognizedLine, mergeSymbols } from "../../decoding/lattice.ts"
 import { foldLetters } from "../../decoding/normalization.ts"
@@ -17,6 +17,7 @@ const MIN_MATCH_SHARE = 0.7
 const FIXED_SYMBOL_SCORE = Math.log(10)
 /** The log-odds against a column having the symbol, before its cells are considered. */
 const MIN_COLUMN_SCORE = 1
+const MIN_PLAUSIBLE_SCORE = -3
 
 function getRewriteScore(cell: GridCell, rewrittenText: string): number {
   const text = foldLetters(getCellText(cell))
@@ -28,20 +29,29 @@ function getRewriteScore(cell: GridCell, rewrittenText: string): number {
   )
 }
 
+function rewriteColumn(cells: GridCell[], isAccepted: (scores: number[]) => boolean): string[] {
+  const texts = cells.map(getCellText)
+  const rewrite = SYMBOL_REWRITES.find(([pattern, replacement]) => {
+    const matches = cells.filter((_, index) => pattern.test(texts[index]))
+    const getScore = (cell: GridCell) =>
+      getRewriteScore(cell, getCellText(cell).replace(pattern, replacement))
+    return (
+      matches.length >= MIN_MATCH_SHARE * texts.filter(Boolean).length &&
+      isAccepted(matches.map(getScore))
+    )
+  })
+  return rewrite ? texts.map((text) => text.replace(...rewrite)) : texts
+}
+
 /**
  * The first readings of a column, with a symbol restored if that explains the whole column better.
  * Otherwise prices that all read "$" as "8" would confirm each other's format.
  */
 export function restoreSymbols(cells: GridCell[]): string[] {
-  const texts = cells.map(getCellText)
-  const rewrite = SYMBOL_REWRITES.find(([pattern, replacement]) => {
-    const matches = cells.filter((_, index) => pattern.test(texts[index]))
-    return (
-      matches.length >= MIN_MATCH_SHARE * texts.filter(Boolean).length &&
-      sumBy(matches, (cell) =>
-        getRewriteScore(cell, getCellText(cell).replace(pattern, replacement)),
-      ) > MIN_COLUMN_SCORE
-    )
-  })
-  return rewrite ? texts.map((text) => text.replace(...rewrite)) : texts
+  return rewriteColumn(cells, (scores) => sum(scores) > MIN_COLUMN_SCORE)
+}
+
+/** Like `restoreSymbols`, but also restores a symbol that is only plausible. */
+export function suggestSymbols(cells: GridCell[]): string[] {
+  return rewriteColumn(cells, (scores) => median(scores) > MIN_PLAUSIBLE_SCORE)
 }
