@@ -1,6 +1,6 @@
 import { median, sum } from "es-toolkit"
 import { getLogLikelihood } from "../../decoding/ctc.ts"
-import { createLattice, isRecognizedLine, mergeSymbols } from "../../decoding/lattice.ts"
+import { createViewLattices, isRecognizedLine, mergeSymbols } from "../../decoding/lattice.ts"
 import { foldLetters } from "../../decoding/normalization.ts"
 import { mapTextSymbols } from "../../decoding/symbolMaps.ts"
 import { getCellText } from "../gridCells.ts"
@@ -18,15 +18,17 @@ const FIXED_SYMBOL_SCORE = Math.log(10)
 /** The log-odds against a column having the symbol, before its cells are considered. */
 const MIN_COLUMN_SCORE = 1
 const MIN_PLAUSIBLE_SCORE = -3
+/** Keeps one badly read cell from outweighing its column. */
+const MIN_CELL_SCORE = -8
 
 function getRewriteScore(cell: GridCell, rewrittenText: string): number {
   const text = foldLetters(getCellText(cell))
   if (text.replaceAll(" ", "") === rewrittenText) return FIXED_SYMBOL_SCORE
-  if (!cell.spans.every(isRecognizedLine)) return -Infinity
-  const lattice = mergeSymbols(createLattice(cell.spans), mapTextSymbols)
-  return (
-    FIXED_SYMBOL_SCORE + getLogLikelihood(lattice, rewrittenText) - getLogLikelihood(lattice, text)
-  )
+  const views = cell.spans.every(isRecognizedLine) ? createViewLattices(cell.spans) : []
+  const scores = views
+    .map((view) => mergeSymbols(view, mapTextSymbols))
+    .map((lattice) => getLogLikelihood(lattice, rewrittenText) - getLogLikelihood(lattice, text))
+  return FIXED_SYMBOL_SCORE + Math.max(MIN_CELL_SCORE, ...scores.filter(Number.isFinite))
 }
 
 function rewriteColumn(cells: GridCell[], isAccepted: (scores: number[]) => boolean): string[] {
