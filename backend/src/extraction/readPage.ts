@@ -9,6 +9,7 @@ import { decodeImage } from "./image/decodeImage.ts"
 import { transformBox } from "./image/homography.ts"
 import type { Models } from "./inference/models.ts"
 import { chooseOrientationSample, isUpsideDown } from "./recognition/orientation.ts"
+import { isPrintedPage, markAsPrinted } from "./recognition/printDetection.ts"
 import { readLine } from "./recognition/readLine.ts"
 import { removeShowThrough } from "./recognition/showThrough.ts"
 import { createSourceBox } from "./sourceBox.ts"
@@ -49,12 +50,14 @@ export async function readPage(image: Buffer, models: Models, imageIndex = 0): P
   const lines = (await readLines(text.regions))
     .filter((line) => line.text !== "")
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
+  const isPrinted = isPrintedPage(lines)
+  const markLines = (unmarked: TextLine[]) => (isPrinted ? unmarked.map(markAsPrinted) : unmarked)
   return {
     width,
     height,
-    lines: removeShowThrough({ lines, raster }),
+    lines: markLines(removeShowThrough({ lines, raster })),
     raster,
-    readRegions: (boxes) => readLines(boxes.map((box) => ({ box, slope: 0 }))),
+    readRegions: (boxes) => readLines(boxes.map((box) => ({ box, slope: 0 }))).then(markLines),
     getSourceBox: (box) =>
       createSourceBox(transformBox(source.toImage, box), source.gray, { imageIndex, rotation }),
   }

@@ -37,8 +37,10 @@ export interface FrameProbabilities {
 }
 
 export interface LineFrames extends FrameProbabilities {
-  /** For an unclear line, the output of further recognizers for the same crop. */
+  /** For an unclear line, the stock recognizer's output for the same area. */
   otherViews?: FrameProbabilities[]
+  /** Whether the line's page is printed or typed. */
+  isPrinted?: boolean
 }
 
 export interface LineCharacter {

@@ -1,6 +1,6 @@
 import { isListedWord } from "../decoding/language/textModel.ts"
 import { getWords } from "../decoding/normalization.ts"
-import { poolReadings } from "../decoding/poolReadings.ts"
+import type { PooledValue } from "../decoding/poolReadings.ts"
 import type { Reading } from "../decoding/readings.ts"
 import type { FieldKind, FlagReason } from "../types.ts"
 
@@ -35,9 +35,9 @@ function getConfidence({ key, correction }: Reading, posterior: number, kind: Fi
   return 1 / (1 + Math.exp(-logOdds))
 }
 
-/** Chooses among the `readings` of each view and decides whether to flag the choice. */
-export function assessReadings(readings: readonly Reading[][], kind: FieldKind): Assessment {
-  const [{ reading: best, probability }, ...others] = poolReadings(readings)
+/** Takes the first of the ranked `values` and decides whether to flag it. */
+export function assessReadings(values: readonly PooledValue[], kind: FieldKind): Assessment {
+  const [{ reading: best, probability }, ...others] = values
   const alternatives = others
     .filter((value) => value.probability >= MIN_ALTERNATIVE_PROBABILITY)
     .map((value) => value.reading)

@@ -1,7 +1,7 @@
 import type { LanguageState } from "./language/languageState.ts"
 import type { Lattice } from "./lattice.ts"
 
-const BEAM_WIDTH = 32
+const BEAM_WIDTH = 48
 /** A less probable symbol is never read, so no language model can override clear print. */
 const MIN_SYMBOL_PROBABILITY = 0.0002
 /** Relative to the best prefix. */

@@ -3,8 +3,10 @@ import { createCell, flagCell } from "../cell.ts"
 import { assessReadings } from "../confidence/assessReadings.ts"
 import { getUnionBox } from "../geometry.ts"
 import type { ExtractedCell, FieldKind, Page, TextLine } from "../types.ts"
+import { HANDWRITING_WEIGHTS, PRINT_WEIGHTS } from "./decodingWeights.ts"
 import { formatValue } from "./formatValue.ts"
 import { createViewLattices, isRecognizedLine, type RecognizedLine } from "./lattice.ts"
+import { poolReadings } from "./poolReadings.ts"
 import { type DecodeOptions, findReadings } from "./readings.ts"
 
 const MAX_ALTERNATIVE_COUNT = 3
@@ -16,8 +18,14 @@ function joinTexts(parts: readonly { text: string }[]): string {
 }
 
 function readCell(spans: RecognizedLine[], kind: FieldKind, options: DecodeOptions): ExtractedCell {
-  const readings = createViewLattices(spans).map((frames) => findReadings(frames, kind, options))
-  const { best, alternatives, confidence, flagReason } = assessReadings(readings, kind)
+  const weights = spans[0].frames.isPrinted ? PRINT_WEIGHTS : HANDWRITING_WEIGHTS
+  const readings = createViewLattices(spans).map((frames) =>
+    findReadings(frames, kind, { ...options, weights }),
+  )
+  const { best, alternatives, confidence, flagReason } = assessReadings(
+    poolReadings(readings, weights),
+    kind,
+  )
   return {
     text: best.getText() || joinTexts(spans),
     confidence,

@@ -1,19 +1,15 @@
 import { sumBy, uniqBy } from "es-toolkit"
 import { clamp } from "../statistics.ts"
+import type { DecodingWeights } from "./decodingWeights.ts"
 import type { Reading } from "./readings.ts"
 
-/** Above 1 it flattens the posterior. */
-const TEMPERATURE = 1
 /** One recognizer cannot rule a value out by more than this factor. */
 const MIN_VIEW_PROBABILITY = 0.0005
-/** Of each further view, relative to the first. */
-const OTHER_VIEW_WEIGHT = 0.9
-const SCORE_GAIN = 0.7
-const LIKELIHOOD_GAIN = 0.8
+const ADVANTAGE_GAIN = 0.8
 const MAX_LOG_WEIGHT = 2
 const MIN_CANDIDATE_PROBABILITY = 0.001
 
-interface PooledValue<Candidate extends Reading> {
+export interface PooledValue<Candidate extends Reading = Reading> {
   reading: Candidate
   probability: number
 }
@@ -31,11 +27,8 @@ function groupReadings<Candidate extends Reading>(readings: readonly Candidate[]
 
 /** A view counts for more when its best reading is clearer and more plausible than the first's. */
 function getViewWeight(best: Reading, firstBest: Reading): number {
-  const advantage =
-    SCORE_GAIN * (best.score - firstBest.score) +
-    LIKELIHOOD_GAIN * (best.logLikelihood - firstBest.logLikelihood)
-  const logWeight = advantage / Math.sqrt(1 + firstBest.key.length)
-  return OTHER_VIEW_WEIGHT * Math.exp(clamp(logWeight, -MAX_LOG_WEIGHT, MAX_LOG_WEIGHT))
+  const advantage = (best.score - firstBest.score) / Math.sqrt(1 + firstBest.key.length)
+  return Math.exp(clamp(ADVANTAGE_GAIN * advantage, -MAX_LOG_WEIGHT, MAX_LOG_WEIGHT))
 }
 
 /**
@@ -44,12 +37,13 @@ function getViewWeight(best: Reading, firstBest: Reading): number {
  */
 export function poolReadings<Candidate extends Reading>(
   readingsByView: readonly Candidate[][],
+  { otherView }: DecodingWeights,
 ): PooledValue<Candidate>[] {
   const views = readingsByView.map((readings, index) => ({
     values: groupReadings(readings),
-    weight: index === 0 ? 1 : getViewWeight(readings[0], readingsByView[0][0]),
+    weight: index === 0 ? 1 : otherView * getViewWeight(readings[0], readingsByView[0][0]),
   }))
-  const exponent = 1 / (TEMPERATURE * sumBy(views, (view) => view.weight))
+  const exponent = 1 / sumBy(views, (view) => view.weight)
   const getProbability = ({ key }: Reading) =>
     Math.exp(
       exponent *

@@ -10,6 +10,7 @@ import {
   getGreedyLogLikelihood,
   getLogLikelihood,
 } from "./ctc.ts"
+import type { DecodingWeights } from "./decodingWeights.ts"
 import { DISTRICT_SPELLINGS } from "./districtSpellings.ts"
 import { PHONE_GRAMMAR, RUT_GRAMMAR } from "./language/digitGrammars.ts"
 import { createTextState } from "./language/textModel.ts"
@@ -24,9 +25,6 @@ import {
 } from "./symbolMaps.ts"
 import { getValueScore } from "./valueScore.ts"
 
-const LANGUAGE_WEIGHT = 0.85
-/** A free table may hold codes and other languages, and its kinds are only inferred. */
-const FREE_TABLE_LANGUAGE_WEIGHT = 0.65
 /** The log-probability that a district is one particular place outside DISTRICT_SPELLINGS. */
 const UNLISTED_DISTRICT_SCORE = -8
 const UNLISTED_LETTER_SCORE = -2
@@ -38,6 +36,10 @@ export interface DecodeOptions {
   getColumnScore?: (foldedText: string) => number
   /** Favours a valid phone, RUT or district, but neither rewrites it nor flags an invalid one. */
   keepsWrittenForm?: boolean
+}
+
+interface ReadOptions extends DecodeOptions {
+  weights: DecodingWeights
 }
 
 /** A candidate value of a cell. */
@@ -67,15 +69,10 @@ function getEvidence(logLikelihood: number, greedyLogLikelihood: number) {
 }
 
 /** The readings of `frames` as written, best first. */
-export function readText(
-  frames: Lattice,
-  kind: FieldKind,
-  options: DecodeOptions = {},
-): TextReading[] {
+export function readText(frames: Lattice, kind: FieldKind, options: ReadOptions): TextReading[] {
   const lattice = mergeSymbols(frames, mapTextSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
-  const weight = options.keepsWrittenForm ? FREE_TABLE_LANGUAGE_WEIGHT : LANGUAGE_WEIGHT
-  return searchBeam(lattice, createTextState(kind, weight, options.expectedTexts))
+  return searchBeam(lattice, createTextState(kind, options.weights.language, options.expectedTexts))
     .map((hypothesis) => {
       const text = hypothesis.text.trim()
       const getEmissions = () => restoreCharacters(frames, alignText(lattice, hypothesis.text))
@@ -97,7 +94,7 @@ const DIGIT_FIELDS = {
 }
 
 /** Digits that the grammar does not favour are given as written, with their punctuation. */
-function readDigits(frames: Lattice, kind: "phone" | "rut"): Reading[] {
+function readDigits(frames: Lattice, kind: "phone" | "rut", options: ReadOptions): Reading[] {
   const { mapSymbols, grammar, clean } = DIGIT_FIELDS[kind]
   const lattice = mergeSymbols(frames, mapSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(mergeSymbols(frames, mapAlphanumericSymbols))
@@ -108,12 +105,12 @@ function readDigits(frames: Lattice, kind: "phone" | "rut"): Reading[] {
     getText: () =>
       hypothesis.score > hypothesis.logLikelihood && clean(hypothesis.text).isValid
         ? hypothesis.text
-        : readText(frames, kind)[0].getText(),
+        : readText(frames, kind, options)[0].getText(),
   }))
 }
 
 /** Scores every comuna, since one illegible letter can hide the right one from a beam search. */
-function readDistrict(frames: Lattice): Reading[] {
+function readDistrict(frames: Lattice, options: ReadOptions): Reading[] {
   const lattice = mergeSymbols(frames, mapAlphanumericSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
   const listed = DISTRICT_SPELLINGS.map(({ spelling, name, prior }) => {
@@ -121,7 +118,7 @@ function readDistrict(frames: Lattice): Reading[] {
     const evidence = getEvidence(logLikelihood, greedyLogLikelihood)
     return { key: name, score: logLikelihood + Math.log(prior), ...evidence, getText: () => name }
   })
-  const [written] = readText(frames, "district")
+  const [written] = readText(frames, "district", options)
   const name = findComuna(written.key)
   const spellingScore = name ? 0 : UNLISTED_LETTER_SCORE * written.key.length
   const score = written.logLikelihood + UNLISTED_DISTRICT_SCORE + spellingScore
@@ -129,8 +126,8 @@ function readDistrict(frames: Lattice): Reading[] {
 }
 
 /** The candidate values of `kind` that `frames` may show. There is at least one; the best is first. */
-export function findReadings(frames: Lattice, kind: FieldKind, options: DecodeOptions): Reading[] {
+export function findReadings(frames: Lattice, kind: FieldKind, options: ReadOptions): Reading[] {
   if (options.keepsWrittenForm) return readText(frames, kind, options)
-  if (kind === "phone" || kind === "rut") return readDigits(frames, kind)
-  return kind === "district" ? readDistrict(frames) : readText(frames, kind, options)
+  if (kind === "phone" || kind === "rut") return readDigits(frames, kind, options)
+  return kind === "district" ? readDistrict(frames, options) : readText(frames, kind, options)
 }

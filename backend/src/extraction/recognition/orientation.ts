@@ -1,6 +1,4 @@
 import { sumBy } from "es-toolkit"
-import { sliceFrames } from "../decoding/lattice.ts"
-import { readText } from "../decoding/readings.ts"
 import type { TextRegion } from "../detection/textRegion.ts"
 import { getCenterX, getHeight, getWidth } from "../geometry.ts"
 import type { Recognizer } from "../inference/models.ts"
@@ -8,6 +6,7 @@ import { getMean } from "../statistics.ts"
 import { sliceLineByX } from "../textLine.ts"
 import type { Box, PageRaster, TextLine } from "../types.ts"
 import { cropLine, type CropSource } from "./cropLine.ts"
+import { readOutput } from "./readLine.ts"
 import { measureContrast } from "./showThrough.ts"
 
 const SAMPLE_COUNT = 5
@@ -60,7 +59,7 @@ export async function isUpsideDown(
     const crop = cropLine(source, { box, slope: line.slope ?? 0 }, 1)
     const output = await recognize({ ...crop, data: crop.data.toReversed() })
     upright += getLegibility(sliceLineByX(line, box.left, box.right).characters)
-    turned += getLegibility(readText(sliceFrames(output), "text")[0].getEmissions())
+    turned += getLegibility(readOutput(output)[0].getEmissions())
   }
   return turned > MIN_TURNED_ADVANTAGE * upright
 }

@@ -1,3 +1,4 @@
+import { LINE_WEIGHTS } from "../decoding/decodingWeights.ts"
 import { sliceFrames } from "../decoding/lattice.ts"
 import { poolReadings } from "../decoding/poolReadings.ts"
 import { readText, type TextReading } from "../decoding/readings.ts"
@@ -7,7 +8,7 @@ import type { Bitmap } from "../image/bitmap.ts"
 import type { Models } from "../inference/models.ts"
 import { clamp } from "../statistics.ts"
 import { createLineFromText } from "../textLine.ts"
-import type { TextLine } from "../types.ts"
+import type { FrameProbabilities, TextLine } from "../types.ts"
 import { cropLine, type CropSource } from "./cropLine.ts"
 import { locateCharacters } from "./locateCharacters.ts"
 
@@ -23,8 +24,13 @@ const MAX_CLEAR_CORRECTION = 3
 
 type Recognizers = Pick<Models, "recognize" | "recognizeWithStock">
 
+/** The readings of a whole line of unknown kind, best first. */
+export function readOutput(output: FrameProbabilities): TextReading[] {
+  return readText(sliceFrames(output), "text", { weights: LINE_WEIGHTS })
+}
+
 function isClear(readings: TextReading[]): boolean {
-  const [{ reading, probability }] = poolReadings([readings])
+  const [{ reading, probability }] = poolReadings([readings], LINE_WEIGHTS)
   return probability >= MIN_CLEAR_PROBABILITY && reading.correction <= MAX_CLEAR_CORRECTION
 }
 
@@ -39,12 +45,12 @@ async function recognizeCrop(
 ) {
   const crop = getCrop(1)
   const output = await recognize(crop)
-  const readings = readText(sliceFrames(output), "text")
+  const readings = readOutput(output)
   const otherViews = isClear(readings)
     ? []
     : [await recognizeWithStock(getCrop(getStretch(crop, readings[0])))]
-  const otherReadings = otherViews.map((view) => readText(sliceFrames(view), "text"))
-  const [{ reading }] = poolReadings([readings, ...otherReadings])
+  const otherReadings = otherViews.map(readOutput)
+  const [{ reading }] = poolReadings([readings, ...otherReadings], LINE_WEIGHTS)
   const frameScale = output.frameCount / reading.frameCount
   const emissions = reading.getEmissions().map((emission) => ({
     ...emission,

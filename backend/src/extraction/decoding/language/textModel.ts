@@ -15,8 +15,7 @@ import {
 import { appendToContext, getSpellingProbability, SPELLING_SYMBOLS } from "./spellingModel.ts"
 
 // The bonuses offset the cost of an average character, so that short readings have no advantage.
-const CHARACTER_BONUS = 2.7
-const DIGIT_BONUS = 3
+const CHARACTER_BONUS = 3
 const SEPARATOR_BONUS = 2.5
 const TOKEN_BONUS = 1.5
 /** How often, relative to unlisted words, a word is a code, which no spelling rule governs. */
@@ -139,8 +138,7 @@ function appendSymbol(model: TextModel, prefix: Prefix, symbol: string): Prefix 
 
 function getBonus(previous: Prefix, { tokenType }: Prefix): number {
   if (tokenType === "separator") return SEPARATOR_BONUS
-  const tokenBonus = previous.tokenType === "separator" ? TOKEN_BONUS : 0
-  return tokenBonus + (tokenType === "number" ? DIGIT_BONUS : CHARACTER_BONUS)
+  return CHARACTER_BONUS + (previous.tokenType === "separator" ? TOKEN_BONUS : 0)
 }
 
 class TextState implements LanguageState {
