@@ -22,7 +22,7 @@ function createDetail(text: string): CellDetail {
   return { confidence: flag ? 0.6 : 1, isFlagged: Boolean(flag), alternatives: [], ...flag }
 }
 
-export const FIXED_RESULT: ScanResult = {
+const FIXED_RESULT: ScanResult = {
   columns: COLUMNS,
   rows: ROWS,
   columnDetails: COLUMNS.map(createDetail),

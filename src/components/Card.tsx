@@ -6,7 +6,7 @@ export function Card({ className = "", ...props }: Omit<ViewProps, "style">) {
   return <View className={`rounded-card bg-surface ${className}`} style={shadows.card} {...props} />
 }
 
-export function Divider() {
+function Divider() {
   return <View className="mx-4 h-px bg-divider" />
 }
 

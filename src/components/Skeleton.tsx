@@ -12,7 +12,7 @@ import { ListCard } from "./Card"
 const PULSE_DURATION_MS = 800
 
 /** Pulses its children, which are `bg-divider` blocks in the shape of the awaited content. */
-export function Skeleton({ children }: { children: ReactNode }) {
+function Skeleton({ children }: { children: ReactNode }) {
   const { t } = useTranslation()
   const opacity = useSharedValue(1)
   useEffect(() => {

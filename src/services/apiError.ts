@@ -4,9 +4,9 @@ import { t } from "i18next"
 import { TableLimitError } from "@/lib/tableLimits"
 
 /** Codes for a request that received no reply. */
-const TRANSPORT_ERROR_CODES = ["network_error", "timeout", "request_cancelled"] as const
+type TransportErrorCode = "network_error" | "timeout" | "request_cancelled"
 
-export type ApiErrorCode = ErrorCode | (typeof TRANSPORT_ERROR_CODES)[number]
+export type ApiErrorCode = ErrorCode | TransportErrorCode
 
 export class ApiError extends Error {
   constructor(

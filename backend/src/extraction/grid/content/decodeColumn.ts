@@ -34,7 +34,7 @@ function isClear({ spans }: GridCell): boolean {
   )
 }
 
-export function decodeHeader(cell: GridCell, page: Page): ExtractedCell {
+function decodeHeader(cell: GridCell, page: Page): ExtractedCell {
   return decodeGridCell(cell, "text", page, { expectedTexts: COMMON_HEADER_WORDS })
 }
 
