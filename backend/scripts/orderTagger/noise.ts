@@ -53,7 +53,7 @@ const UNSEEN_WORD_RATES: Partial<Record<Part["role"], number>> = {
   notes: 0.08,
   products: 0.03,
 }
-const UNSEEN_CUE_RATE = 0.08
+const UNSEEN_CUE_RATE = 0.05
 const UNSEEN_NAME_RATE = 0.04
 
 function misreadCharacter(character: string, random: Random): string {

@@ -19,7 +19,7 @@ export interface Parameters {
   transitions: Parameter[]
 }
 
-export interface TrainingToken {
+interface TrainingToken {
   features: string[]
   boundary: Boundary
   tagIndex: number

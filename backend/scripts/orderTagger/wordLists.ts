@@ -1,5 +1,7 @@
 import { foldText } from "../../src/domain/text.ts"
 import {
+  CUE_LIST,
+  FUNCTION_WORD_LIST,
   KEYWORD_LIST,
   REMARK_LIST,
   SMALL_TALK_LIST,
@@ -39,7 +41,7 @@ export function createWordLists(wording: Wording, data: ReferenceData): WordList
         ...getWords(data.words, 0, KEYWORD_COUNT),
       ]),
     ],
-    function: functionWords,
+    [FUNCTION_WORD_LIST]: functionWords,
     count: getContentWords("countWord"),
     streetType: getContentWords("streetType"),
     unit: getContentWords("unit"),
@@ -57,7 +59,7 @@ export function createWordLists(wording: Wording, data: ReferenceData): WordList
       "hour",
     ),
     [SMALL_TALK_LIST]: getContentWords("greeting", "closing", "please", "apology"),
-    cue: getContentWords(...sections.filter((section) => section.startsWith("say."))),
+    [CUE_LIST]: getContentWords(...sections.filter((section) => section.startsWith("say."))),
     street: getWords(data.streets, 0, COMMON_STREET_COUNT),
     word: getWords(data.words, 0, COMMON_WORD_COUNT),
     rareGivenName: getWords(data.givenNames, COMMON_NAME_COUNT),

@@ -4,6 +4,10 @@ export function isAtLeast(boundary: Boundary, minimum: Boundary): boolean {
   return BOUNDARIES.indexOf(boundary) >= BOUNDARIES.indexOf(minimum)
 }
 
+export function getStrongerBoundary(first: Boundary, second: Boundary): Boundary {
+  return isAtLeast(first, second) ? first : second
+}
+
 /** Splits `items` into consecutive groups, starting one at each item that satisfies `isStart`. */
 export function splitBefore<Item>(
   items: readonly Item[],

@@ -36,6 +36,11 @@ describe("extractOrdersFromText", () => {
     expect(readRecords(text)).toEqual([ANA, LUIS])
   })
 
+  it("keeps adjacent orders apart when one has a word that also announces corrections", () => {
+    const text = `${ORDER}\nOjo: timbre malo\nLuis Pardo\n987654321\nLira 250, Talca\n3 kuchen`
+    expect(readRecords(text)).toEqual([{ ...ANA, Notes: "timbre malo" }, LUIS])
+  })
+
   it("ignores bank details", () => {
     expect(
       readRecords(`${ORDER}\n\nRosa Díaz\n12.345.678-5\nBanco Estado\nCuenta RUT 12345678`),

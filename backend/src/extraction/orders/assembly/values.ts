@@ -4,7 +4,7 @@ import type { ExtractedCell } from "../../types.ts"
 import type { Entry, Order, OrderField } from "../types.ts"
 import { combineCells, getValueKey, joinCells } from "./cells.ts"
 
-export interface ResolvedValue {
+interface ResolvedValue {
   cell: ExtractedCell
   /** Competing values, which are kept in Notes. */
   surplus: ExtractedCell[]

@@ -89,7 +89,7 @@ function couldHaveWrapped(
   return previous.box.right + (firstWordLength + 2) * characterWidth > rightLimit
 }
 
-export interface FlowLimits {
+interface FlowLimits {
   /** A larger distance between two rows starts a block. */
   blockPitch?: number
   /** The x at which text wraps. */

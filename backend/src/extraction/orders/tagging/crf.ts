@@ -8,7 +8,7 @@ export interface ChainNode {
   transitions: Float64Array
 }
 
-export interface ChainPosterior {
+interface ChainPosterior {
   /** P(tag | nodes up to this one), for each node. */
   forward: Float64Array[]
   /** P(tag | all nodes), for each node. */

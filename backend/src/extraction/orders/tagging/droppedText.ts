@@ -1,7 +1,7 @@
 import { meanBy, sumBy } from "es-toolkit"
 import { isAtLeast } from "../boundaries.ts"
 import { ORDER_FIELDS, type TextSource } from "../types.ts"
-import { REMARK_LIST, SMALL_TALK_LIST } from "./lexicon.ts"
+import { CUE_LIST, FUNCTION_WORD_LIST, REMARK_LIST, SMALL_TALK_LIST } from "./lexicon.ts"
 import { getFieldProbability, type TaggedToken } from "./tagTokens.ts"
 import { isNumeric } from "./tokens.ts"
 
@@ -39,15 +39,26 @@ function mayBeRemark(group: Tokens): boolean {
   return !isSmallTalk && hasUnseenWord && group.some(({ type }) => type === REMARK_LIST)
 }
 
+/** A listed label, familiar wording, or any words before a colon. */
+export function isClearLabel(cue: Tokens): boolean {
+  return (
+    cue.some(({ label, nextPunctuation }) => label || nextPunctuation.includes(":")) ||
+    cue.every(({ classes }) => classes.includes(CUE_LIST) || classes.includes(FUNCTION_WORD_LIST))
+  )
+}
+
 /** Whether `group`, which was assigned to no field, can be left out without losing order text. */
 export function canDrop(group: Tokens, tokens: Tokens, source: TextSource): boolean {
   const [first, last] = [group[0], group[group.length - 1]]
-  if (first.role !== "filler") return true
-  if (group.some((token) => isSignificantNumber(token, tokens))) return false
+  if (first.role === "marker") return true
+  if (first.role === "filler" && group.some((token) => isSignificantNumber(token, tokens)))
+    return false
   const isWholeRow = isAtLeast(first.boundary, "wrap") && isAtLeast(last.nextBoundary, "wrap")
   const isTitle =
     source !== "chat" && (first.boundary === "block" || !tokens[first.index - 1].field)
   if (!isWholeRow || isTitle) return true
+  if (first.role === "cue")
+    return isClearLabel(group) || (source === "chat" && last.nextBoundary !== "block")
   return (
     meanBy(group, getFillerProbability) >= MIN_FILLER_PROBABILITY &&
     !(source === "chat" && mayBeRemark(group))

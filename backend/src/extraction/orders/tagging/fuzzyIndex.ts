@@ -1,12 +1,12 @@
 import { getEditDistance } from "../../../domain/text.ts"
 
-export interface FuzzyMatch {
+interface FuzzyMatch {
   key: string
   distance: number
 }
 
 /** Returns the closest key within `maxDistance` edits of `query`. */
-export type FuzzyLookup = (query: string, maxDistance: number) => FuzzyMatch | undefined
+type FuzzyLookup = (query: string, maxDistance: number) => FuzzyMatch | undefined
 
 const CHARACTERS_PER_EDIT = 4
 const MAX_EDIT_COUNT = 3

@@ -11,7 +11,8 @@ function splitList(list: string): string[] {
 export const FIELD_LABELS: Record<OrderField, string[]> = {
   name: splitList(`Nombre, Cliente, Name, Nombre completo, Clienta, Para, Nom, Customer, Destinatario,
     Nombre y apellido, Recibe, A nombre de, Nombres, Comprador, Nombre cliente, Señor(a), Sr(a), Cte,
-    Quién recibe, Nombre del cliente, Full name, Client, Customer name, Recipient, Buyer, Persona`),
+    Quién recibe, Nombre del cliente, Full name, Client, Customer name, Recipient, Buyer, Persona,
+    Titular, Receptor, Quién`),
   phone:
     splitList(`Teléfono, Fono, Cel, Celular, Tel, Phone, WhatsApp, Wsp, Contacto, Número, Móvil,
     Telf, Tlf, Tfno, Celu, Wsap, Wasap, Whats, Wpp, Número de contacto, Teléfono de contacto,
@@ -20,19 +21,19 @@ export const FIELD_LABELS: Record<OrderField, string[]> = {
     splitList(`Dirección, Dir, Domicilio, Address, Direc, Calle, Despacho, Dirección de envío,
     Dirección de entrega, Dirección de despacho, Destino, Enviar a, Entregar en, Despachar a, Dire,
     Ubicación, Lugar, Lugar de entrega, Calle y número, Dom, Addr, Street, Ship to, Delivery address,
-    Shipping address, Deliver to`),
+    Shipping address, Deliver to, Vive en, Entrega en, Residencia, Location`),
   district:
     splitList(`Comuna, District, Ciudad, Com, Sector, Localidad, Zona, Comuna/Ciudad, Distrito,
     City, Town, Area, Commune`),
   products:
     splitList(`Pedido, Producto, Productos, Detalle, Order, Encargo, Compra, Products, Lleva,
     Artículo, Artículos, Prod, Pide, Quiere, Descripción, Ítem, Ítems, Orden, Ped, Product, Pidió,
-    Detalle del pedido, Mercadería, Description`),
+    Detalle del pedido, Mercadería, Description, Reserva, Necesita`),
   quantity: splitList("Cantidad, Cant, Unidades, Qty, Quantity, Unid, Uds, Ctd, Cuántos, Units"),
   notes:
     splitList(`Nota, Obs, Notas, Observaciones, Notes, Observación, Comentario, Comentarios, Ojo,
     Indicaciones, Referencia, Ref, Instrucciones, Importante, Extra, Otros, PD, Note, Comments,
-    Remarks, Instructions`),
+    Remarks, Instructions, Mensaje`),
   rut: splitList("RUT, R.U.T, RUN, CI, Cédula, Carnet, Rut cliente, ID"),
   email: splitList("Correo, Email, Mail, E-mail, Correo electrónico"),
 }

@@ -19,8 +19,11 @@ export const KEYWORD_LIST = "keyword"
 export const REMARK_LIST = "remark"
 /** Words of greetings, thanks and apologies. */
 export const SMALL_TALK_LIST = "smallTalk"
+/** Words of phrases that announce a value, such as "vivo en". */
+export const CUE_LIST = "cue"
+export const FUNCTION_WORD_LIST = "function"
 /** Lists with this prefix are too long and too rare to correct a misread word towards. */
-export const RARE_LIST_PREFIX = "rare"
+const RARE_LIST_PREFIX = "rare"
 
 const MAX_EDIT_COUNT = 2
 const UNKNOWN_WORD: WordInfo = { keyword: "?", classes: ["unknown"], isExact: false }

@@ -12,7 +12,7 @@ export interface PatternMatch {
 }
 
 /** For each token, the match that covers it. */
-export type TokenMatches = (PatternMatch | undefined)[]
+type TokenMatches = (PatternMatch | undefined)[]
 
 /** Matches `text`, the folded words of the tokens [start, end). */
 type PhraseMatcher = (

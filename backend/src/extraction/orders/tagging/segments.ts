@@ -1,9 +1,9 @@
 import { sliceLine } from "../../textLine.ts"
 import type { TextLine } from "../../types.ts"
-import { isAtLeast, splitBefore } from "../boundaries.ts"
+import { getStrongerBoundary, splitBefore } from "../boundaries.ts"
 import type { Boundary, OrderField, Segment, TextRun, TextSource } from "../types.ts"
 import { findCorrectionTokens } from "./corrections.ts"
-import { canDrop } from "./droppedText.ts"
+import { canDrop, isClearLabel } from "./droppedText.ts"
 import { REMARK_LIST } from "./lexicon.ts"
 import { getFieldProbability, tagTokens, type TaggedToken } from "./tagTokens.ts"
 import { isNumeric } from "./tokens.ts"
@@ -13,6 +13,9 @@ type Tokens = readonly TaggedToken[]
 const OPENING_SYMBOLS = /[(+#$]{1,2} ?$/
 const CLOSING_SYMBOLS = /^[)%"]/
 const MAX_OPENING_LENGTH = 3
+const TEXT_FIELDS: readonly OrderField[] = ["name", "address", "products", "notes"]
+/** Text is labelled when this share of its word groups are cues. */
+const MIN_CUE_SHARE = 0.2
 const COUNTRY_CODE = /^569?$/
 const SURNAME_LABEL = /^apellidos?$/
 
@@ -59,40 +62,51 @@ function isSegmentStart(token: TaggedToken, previous: TaggedToken): boolean {
     : token.role !== previous.role || token.boundary === "line"
 }
 
+function createSegment(
+  group: Tokens,
+  previousGroup: Tokens | undefined,
+  tokens: Tokens,
+  expectsCues: boolean,
+) {
+  const { field = "notes" } = group[0]
+  const hasLabel = previousGroup?.[0].role === "cue"
+  const isRemark =
+    hasLabel || group.some(({ classes, type }) => classes.includes(REMARK_LIST) || type === "price")
+  // Where labels are rare, an unknown word that was taken for a label may be the start of the value.
+  const mayBeCut =
+    hasLabel && !expectsCues && TEXT_FIELDS.includes(field) && !isClearLabel(previousGroup)
+  return {
+    field,
+    spans: getSpans(group, field),
+    confidence: mayBeCut ? 0 : getConfidence(group, field, tokens),
+    hasLabel,
+    isUnassigned: !group[0].field || (field === "notes" && !isRemark),
+    isQuestion: group[group.length - 1].nextPunctuation.includes("?"),
+  }
+}
+
 /** Splits `runs` into field values. Labels, greetings and titles are left out. */
 export function findSegments(runs: readonly TextRun[], source: TextSource): Segment[] {
   const tokens = tagTokens(runs, source)
-  const correctionTokens = findCorrectionTokens(tokens)
+  const correctionTokens = findCorrectionTokens(tokens, source)
+  const groups = splitBefore(tokens, isSegmentStart)
+  const cueCount = groups.filter(([{ role }]) => role === "cue").length
+  const expectsCues = source === "chat" || cueCount >= MIN_CUE_SHARE * groups.length
   const segments: Segment[] = []
   let boundary: Boundary = "block"
-  for (const group of splitBefore(tokens, isSegmentStart)) {
+  for (const [index, group] of groups.entries()) {
     const [first] = group
-    const groupBoundary = first.role === "marker" ? "block" : first.boundary
-    if (isAtLeast(groupBoundary, boundary)) boundary = groupBoundary
+    boundary = getStrongerBoundary(boundary, first.role === "marker" ? "block" : first.boundary)
     if (!first.field && canDrop(group, tokens, source)) {
-      if (!isAtLeast(boundary, "punctuation")) boundary = "punctuation"
+      boundary = getStrongerBoundary(boundary, "punctuation")
       continue
     }
-    const field = first.field ?? "notes"
+    const segment = createSegment(group, groups[index - 1], tokens, expectsCues)
     const previous = segments.at(-1)
-    if (previous?.field === "name" && SURNAME_LABEL.test(tokens[first.index - 1].keyword)) {
-      previous.spans.push(...getSpans(group, field))
-      continue
-    }
-    const hasLabel = tokens[first.index - 1]?.role === "cue"
-    const isRemark =
-      hasLabel ||
-      group.some(({ classes, type }) => classes.includes(REMARK_LIST) || type === "price")
-    segments.push({
-      field,
-      spans: getSpans(group, field),
-      confidence: getConfidence(group, field, tokens),
-      boundary,
-      hasLabel,
-      isUnassigned: !first.field || (field === "notes" && !isRemark),
-      isCorrection: correctionTokens.has(first),
-      isQuestion: group[group.length - 1].nextPunctuation.includes("?"),
-    })
+    const isSurname =
+      previous?.field === "name" && SURNAME_LABEL.test(tokens[first.index - 1].keyword)
+    if (isSurname) previous.spans.push(...segment.spans)
+    else segments.push({ ...segment, boundary, isCorrection: correctionTokens.has(first) })
     boundary = "joined"
   }
   return segments
