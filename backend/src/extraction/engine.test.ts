@@ -1,7 +1,9 @@
 import sharp, { type Sharp } from "sharp"
 import { describe, expect, it } from "vitest"
+import { createFrames } from "../../test/extraction/recognizedLine.ts"
 import { HEIC_TABLE, TRANSPARENT_TABLE } from "../../test/fixtures/index.ts"
-import { createExtractionEngine } from "./engine.ts"
+import { createEngineWithModels, createExtractionEngine } from "./engine.ts"
+import { loadModels } from "./inference/onnxModels.ts"
 
 const EXPECTED_TABLE = [
   ["Producto", "Vendedor", "Stock"],
@@ -58,6 +60,16 @@ describe("extractImage", () => {
     const margins = { left: 2000, right: 2000, top: 1500, bottom: 1500, background: "#ddd" }
     const image = await sharp(opaqueTable).extend(margins).jpeg().toBuffer()
     expect(await extractTexts(image)).toEqual(EXPECTED_TABLE)
+  })
+
+  it("finds no text when the detected marks are not characters", async () => {
+    const models = {
+      ...(await loadModels({ threadCount: 1 })),
+      recognize: async () => createFrames({ "": 1 }),
+    }
+    await expect(
+      createEngineWithModels(models).extractImage(opaqueTable, "free", 0),
+    ).rejects.toMatchObject({ code: "no_text_found" })
   })
 
   it("locates a cell of a sideways page in the stored image", async () => {

@@ -11,6 +11,7 @@ export interface ExtractionEngine {
   extractImage(image: Buffer, mode: ExtractionMode, imageIndex: number): Promise<ExtractedTable>
 }
 
+/** An engine on any implementation of the networks, such as a cache or a test double. */
 export function createEngineWithModels(models: Models): ExtractionEngine {
   return {
     async extractImage(image, mode, imageIndex) {

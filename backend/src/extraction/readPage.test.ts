@@ -1,4 +1,5 @@
 import { range } from "es-toolkit"
+import sharp from "sharp"
 import { describe, expect, it } from "vitest"
 import { drawScreenshot, LINE_PITCH } from "../../test/extraction/images.ts"
 import { loadModels } from "./inference/onnxModels.ts"
@@ -12,6 +13,16 @@ describe("readPage", () => {
     const texts = range(10_000 / LINE_PITCH).map((index) => `Pedido ${index + 100}`)
     const page = await readPage(await drawScreenshot(texts), models)
     expect(page.lines.map((line) => line.text)).toEqual(texts)
+  })
+
+  it("finds the small, dense text of a desktop screenshot", async () => {
+    const texts = range(20).map((index) => `Polera azul ${index + 100}`)
+    const margins = { left: 1000, right: 1200, top: 400, bottom: 400, background: "white" }
+    const image = await sharp(await drawScreenshot(texts))
+      .resize(360)
+      .extend(margins)
+      .toBuffer()
+    expect((await readPage(image, models)).lines).toHaveLength(texts.length)
   })
 
   it("keeps the coordinates of a screenshot", async () => {

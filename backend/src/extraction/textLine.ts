@@ -5,7 +5,7 @@ const PLAIN_CHARACTER_WIDTH = 10
 const PLAIN_LINE_HEIGHT = 20
 
 /** A copy of `line` with other characters, trimmed of spaces, and a box that fits them. */
-export function replaceCharacters(line: TextLine, characters: readonly LineCharacter[]): TextLine {
+function replaceCharacters(line: TextLine, characters: readonly LineCharacter[]): TextLine {
   const isVisible = (character: LineCharacter) => character.text.trim() !== ""
   const firstIndex = characters.findIndex(isVisible)
   if (firstIndex === -1) return { ...line, text: "", characters: [] }

@@ -36,7 +36,7 @@ export interface FrameProbabilities {
   alphabet: readonly string[]
 }
 
-export interface LineFrames extends FrameProbabilities {
+interface LineFrames extends FrameProbabilities {
   /** For an unclear line, the stock recognizer's output for the same area. */
   otherViews?: FrameProbabilities[]
   /** Whether the line's page is printed or typed. */

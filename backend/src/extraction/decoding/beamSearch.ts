@@ -7,7 +7,7 @@ const MIN_SYMBOL_PROBABILITY = 0.0002
 /** Relative to the best prefix. */
 const MIN_PREFIX_PROBABILITY = 0.0002
 
-export interface Hypothesis {
+interface Hypothesis {
   text: string
   logLikelihood: number
   /** `logLikelihood` plus the language model's score. */

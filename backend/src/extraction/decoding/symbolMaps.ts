@@ -2,7 +2,7 @@ import { memoize } from "es-toolkit"
 import { foldLetters } from "./normalization.ts"
 
 /** Merges the recognizer's classes into the symbols that a decoder tells apart. */
-export interface SymbolMap {
+interface SymbolMap {
   /** Symbol 0 is the CTC blank, "". */
   symbols: string[]
   /** For each class, its symbol and the share of its probability that counts. */

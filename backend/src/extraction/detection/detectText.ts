@@ -35,13 +35,15 @@ const DETECTION_TEXT_HEIGHT = 17
 const DETECTION_SQUEEZE = 0.8
 /** The survey's map is ignored when its text is smaller than this. */
 const MIN_SURVEY_TEXT_HEIGHT = 11
+/** The page extends beyond the text by at most this share of the distance to the horizon. */
+const MAX_HORIZON_SHARE = 0.125
 
 interface PageFrame extends Size {
   /** Maps page coordinates to the pixels of the image. */
   toImage: Homography
 }
 
-export interface DetectedPage extends PageFrame {
+interface DetectedPage extends PageFrame {
   raster: PageRaster & Bitmap
   regions: TextRegion[]
 }
@@ -58,12 +60,12 @@ function resizeRegions(regions: readonly TextRegion[], from: Size, to: Size): Te
   }))
 }
 
-/** The frontal view at the image's resolution. In perspective, it ends well before the horizon. */
+/** The frontal view at the image's resolution. */
 function getPageFrame(image: Size, survey: Survey): PageFrame {
   const { map, cores } = survey
   const perspective = estimatePerspective(survey)
   const text = getUnionBox(cores.map((core) => core.box))
-  const margin = 1 / (8 * Math.hypot(perspective[6], perspective[7]))
+  const margin = MAX_HORIZON_SHARE / Math.hypot(perspective[6], perspective[7])
   const visibleBox = {
     left: Math.max(0, text.left - margin),
     top: Math.max(0, text.top - margin),

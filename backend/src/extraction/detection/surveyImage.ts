@@ -11,8 +11,12 @@ import { getMedian } from "../statistics.ts"
 import { computeTextMap } from "./computeTextMap.ts"
 import { type Blob, getPrincipalAxis } from "./findBlobs.ts"
 import { findTextCores, getCoreMargin, MIN_ELONGATION } from "./findTextRegions.ts"
+import { measureStrokePitch } from "./measureStrokePitch.ts"
 
 const SURVEY_PIXEL_COUNT = 150_000
+const MAX_SURVEY_PIXEL_COUNT = 3_000_000
+/** In survey pixels. With closer strokes, the detector takes a column of text for one line. */
+const MIN_STROKE_PITCH = 2.6
 /** Keeps the text of a long screenshot legible. */
 const MIN_SHORT_SIDE = 256
 /** With fewer lines than this, the text may have been too small, so the survey is repeated. */
@@ -30,9 +34,20 @@ export interface Survey {
   isSideways: boolean
 }
 
-function getSurveyScale(size: Size): number {
-  const minimum = Math.min(1, MIN_SHORT_SIDE / Math.min(size.width, size.height))
-  return Math.max(minimum, getScaleForPixelCount(size, SURVEY_PIXEL_COUNT))
+function getMaxScale(size: Size): number {
+  return Math.min(1, getScaleForPixelCount(size, MAX_SURVEY_PIXEL_COUNT))
+}
+
+/** The lowest resolution at which the text stays detectable. */
+function getSurveyScale(image: Bitmap): number {
+  const legibleScale = Math.max(
+    MIN_SHORT_SIDE / Math.min(image.width, image.height),
+    MIN_STROKE_PITCH / measureStrokePitch(image),
+  )
+  return Math.max(
+    getScaleForPixelCount(image, SURVEY_PIXEL_COUNT),
+    Math.min(legibleScale, getMaxScale(image)),
+  )
 }
 
 function summarizeTextMap(map: Bitmap, gray: Bitmap): Survey {
@@ -63,7 +78,7 @@ export async function surveyImage(image: Bitmap, detect: Detector): Promise<Surv
   }
   const scale = getSurveyScale(image)
   const survey = await surveyAtScale(scale)
-  if (survey.cores.length >= MIN_CORE_COUNT || scale >= 1) return survey
-  const retry = await surveyAtScale(Math.min(1, RETRY_ZOOM * scale))
+  if (survey.cores.length >= MIN_CORE_COUNT || scale >= getMaxScale(image)) return survey
+  const retry = await surveyAtScale(Math.min(getMaxScale(image), RETRY_ZOOM * scale))
   return retry.cores.length > survey.cores.length ? retry : survey
 }
