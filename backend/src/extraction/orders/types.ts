@@ -1,16 +1,8 @@
+import { COLUMN_ROLES } from "../../domain/tables.ts"
 import type { ExtractedCell, ExtractedTable, TextLine } from "../types.ts"
 
-export const ORDER_FIELDS = [
-  "name",
-  "phone",
-  "address",
-  "district",
-  "products",
-  "quantity",
-  "notes",
-  "rut",
-  "email",
-] as const
+/** The tagger's weights are indexed in this order: retrain it after any change. */
+export const ORDER_FIELDS = COLUMN_ROLES
 
 export type OrderField = (typeof ORDER_FIELDS)[number]
 

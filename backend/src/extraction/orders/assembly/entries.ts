@@ -2,6 +2,7 @@ import { flagCell } from "../../cell.ts"
 import { decodeCell } from "../../decoding/decodeCell.ts"
 import type { ExtractedCell, Page, TextLine } from "../../types.ts"
 import { isAtLeast } from "../boundaries.ts"
+import { TRAILING_PUNCTUATION } from "../tagging/spans.ts"
 import type { Entry, Order, Segment } from "../types.ts"
 import { normalizeQuantity, recoverQuantity } from "./quantities.ts"
 
@@ -16,14 +17,18 @@ function hasClearDot({ characters }: TextLine): boolean {
   )
 }
 
+function mapReadings(cell: ExtractedCell, transform: (text: string) => string): ExtractedCell {
+  return { ...cell, text: transform(cell.text), alternatives: cell.alternatives.map(transform) }
+}
+
 function decodeValue({ spans, field }: Segment, page: Page | null): ExtractedCell {
-  const cell = decodeCell(spans, field, page)
+  const cell = mapReadings(decodeCell(spans, field, page), (text) =>
+    text.replace(TRAILING_PUNCTUATION, ""),
+  )
   if (field === "quantity") return normalizeQuantity(cell, spans[0])
+  if (field !== "rut" || !spans.some(hasClearDot)) return cell
   // A RUT keeps the thousands separators that it was written with.
-  const isDottedRut = field === "rut" && spans.some(hasClearDot)
-  return isDottedRut
-    ? { ...cell, text: cell.text.replace(/^(\d+)(\d{3})(\d{3})-/, "$1.$2.$3-") }
-    : cell
+  return mapReadings(cell, (text) => text.replace(/^(\d+)(\d{3})(\d{3})-/, "$1.$2.$3-"))
 }
 
 function decodeSegment(segment: Segment, page: Page | null): ExtractedCell {

@@ -56,10 +56,11 @@ function addItem(items: Entry[], entry: Entry, isChat: boolean): void {
 /** Applies corrections, and separates the quantities that stand apart from any item. */
 function collectItems({ entries, isChat }: Order) {
   const items: Entry[] = []
-  const looseQuantities: ExtractedCell[] = []
+  let looseQuantities: ExtractedCell[] = []
   for (const entry of entries) {
     if (entry.field === "products") addItem(items, entry, isChat)
     if (entry.field !== "quantity") continue
+    if (entry.isCorrection) looseQuantities = []
     const lastItem = items.at(-1)
     if (!lastItem || !(entry.isCorrection || (isChat && !lastItem.quantity)))
       looseQuantities.push(entry.cell)

@@ -1,46 +1,18 @@
-import { sliceLine } from "../../textLine.ts"
-import type { TextLine } from "../../types.ts"
 import { getStrongerBoundary, splitBefore } from "../boundaries.ts"
 import type { Boundary, OrderField, Segment, TextRun, TextSource } from "../types.ts"
 import { findCorrectionTokens } from "./corrections.ts"
 import { canDrop, isClearLabel } from "./droppedText.ts"
 import { REMARK_LIST } from "./lexicon.ts"
+import { getSpans } from "./spans.ts"
 import { getFieldProbability, tagTokens, type TaggedToken } from "./tagTokens.ts"
-import { isNumeric } from "./tokens.ts"
 
 type Tokens = readonly TaggedToken[]
 
-const OPENING_SYMBOLS = /[(+#$]{1,2} ?$/
-const CLOSING_SYMBOLS = /^[)%"]/
-const MAX_OPENING_LENGTH = 3
 const TEXT_FIELDS: readonly OrderField[] = ["name", "address", "products", "notes"]
 /** Text is labelled when this share of its word groups are cues. */
 const MIN_CUE_SHARE = 0.2
 const COUNTRY_CODE = /^569?$/
 const SURNAME_LABEL = /^apellidos?$/
-
-/** Slices the text of `tokens` from their lines, with the symbols that belong to the value. */
-function getSpans(tokens: Tokens, field: OrderField): TextLine[] {
-  const groups = splitBefore(tokens, (token, previous) => token.run !== previous.run)
-  const canHaveSymbols = field === "phone" || field === "notes" || field === "address"
-  return groups.map((group, index) => {
-    const {
-      run: { line },
-      start,
-    } = group[0]
-    const { end } = group[group.length - 1]
-    const opening = OPENING_SYMBOLS.exec(
-      line.text.slice(Math.max(0, start - MAX_OPENING_LENGTH), start),
-    )
-    const spanStart =
-      index > 0
-        ? 0
-        : start - (opening && canHaveSymbols && isNumeric(group[0]) ? opening[0].length : 0)
-    const isUnopened = line.text[end] === ")" && !line.text.slice(spanStart, end).includes("(")
-    const closingLength = CLOSING_SYMBOLS.test(line.text.charAt(end)) && !isUnopened ? 1 : 0
-    return sliceLine(line, spanStart, index < groups.length - 1 ? undefined : end + closingLength)
-  })
-}
 
 /** The least certain word decides, including the word on either side that was left out. */
 function getConfidence(group: Tokens, field: OrderField, tokens: Tokens): number {
@@ -51,6 +23,13 @@ function getConfidence(group: Tokens, field: OrderField, tokens: Tokens): number
       .filter((token) => token && token.field !== field)
       .map((token) => 1 - getFieldProbability(token.marginals, field)),
   ].reduce((left, right) => Math.min(left, right))
+}
+
+/** An "y" between an item and the next quantity belongs to neither. */
+function releaseConjunction(token: TaggedToken, index: number, tokens: Tokens): TaggedToken {
+  const isConjunction =
+    token.field === "products" && token.folded === "y" && tokens[index + 1]?.field === "quantity"
+  return isConjunction ? { ...token, field: undefined, role: "filler" } : token
 }
 
 function isSegmentStart(token: TaggedToken, previous: TaggedToken): boolean {
@@ -87,7 +66,7 @@ function createSegment(
 
 /** Splits `runs` into field values. Labels, greetings and titles are left out. */
 export function findSegments(runs: readonly TextRun[], source: TextSource): Segment[] {
-  const tokens = tagTokens(runs, source)
+  const tokens = tagTokens(runs, source).map(releaseConjunction)
   const correctionTokens = findCorrectionTokens(tokens, source)
   const groups = splitBefore(tokens, isSegmentStart)
   const cueCount = groups.filter(([{ role }]) => role === "cue").length
