@@ -28,6 +28,10 @@ describe("decodeCell with words", () => {
     expect(decode("address", "Los Olmos 4", { O: 0.7, 0: 0.3 }, "2").text).toBe("Los Olmos 402")
   })
 
+  it("does not split a widely spaced number", () => {
+    expect(decode("number", "48", { " ": 0.6, "": 0.4 }, "20").text).toBe("4820")
+  })
+
   it("evens out the unclear case of a handwritten word", () => {
     expect(decode("products", "P", { o: 0.7, O: 0.3 }, "LERA").text).toBe("POLERA")
   })

@@ -2,6 +2,7 @@ import { memoize, uniq } from "es-toolkit"
 import type { FieldKind } from "../../types.ts"
 import { getWords } from "../normalization.ts"
 import { FIELD_PROFILES, type FieldProfile } from "./fieldProfiles.ts"
+import { getInsertionBonus } from "./insertionBonus.ts"
 import type { LanguageState } from "./languageState.ts"
 import { loadPhraseCursor, loadSpellingCosts, PHRASE_SOURCES } from "./modelFiles.ts"
 import {
@@ -14,10 +15,6 @@ import {
 } from "./phraseModel.ts"
 import { appendToContext, getSpellingProbability, SPELLING_SYMBOLS } from "./spellingModel.ts"
 
-// The bonuses offset the cost of an average character, so that short readings have no advantage.
-const CHARACTER_BONUS = 3
-const SEPARATOR_BONUS = 2.5
-const TOKEN_BONUS = 1.5
 /** How often, relative to unlisted words, a word is a code, which no spelling rule governs. */
 const CODE_SHARE = 0.7
 const CODE_END_PROBABILITY = 0.45
@@ -136,11 +133,6 @@ function appendSymbol(model: TextModel, prefix: Prefix, symbol: string): Prefix 
   return endToken(prefix, isInNumber ? NUMBER_PUNCTUATION_PROBABILITY : PUNCTUATION_PROBABILITY)
 }
 
-function getBonus(previous: Prefix, { tokenType }: Prefix): number {
-  if (tokenType === "separator") return SEPARATOR_BONUS
-  return CHARACTER_BONUS + (previous.tokenType === "separator" ? TOKEN_BONUS : 0)
-}
-
 class TextState implements LanguageState {
   readonly score: number
 
@@ -148,6 +140,7 @@ class TextState implements LanguageState {
     private readonly model: TextModel,
     private readonly prefix: Prefix,
     private readonly bonus: number,
+    private readonly lastSymbols = "",
   ) {
     const logProbability = prefix.logProbability + Math.log(getWordProbability(prefix))
     this.score = model.weight * (logProbability + bonus)
@@ -155,7 +148,8 @@ class TextState implements LanguageState {
 
   advance(symbol: string): TextState {
     const prefix = appendSymbol(this.model, this.prefix, symbol)
-    return new TextState(this.model, prefix, this.bonus + getBonus(this.prefix, prefix))
+    const symbols = this.lastSymbols.slice(-2) + symbol
+    return new TextState(this.model, prefix, this.bonus + getInsertionBonus(symbols), symbols)
   }
 
   getFinalScore(): number {
