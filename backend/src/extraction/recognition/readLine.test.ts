@@ -28,6 +28,12 @@ describe("readLine", () => {
     expect(recognizers.recognizeWithStock).not.toHaveBeenCalled()
   })
 
+  it("recognizes even a clear phone twice", async () => {
+    const recognizers = createRecognizers(createFrames("9 6118 7131"))
+    await readLine(REGION, SOURCE, recognizers)
+    expect(recognizers.recognizeWithStock).toHaveBeenCalledOnce()
+  })
+
   it("lets the second recognizer decide an unclear digit", async () => {
     const recognizers = createRecognizers(
       createFrames({ 1: 0.6, 7: 0.4 }, "20"),

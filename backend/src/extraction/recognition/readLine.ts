@@ -21,6 +21,10 @@ const MIN_STRETCH = 0.9
 const MAX_STRETCH = 1.6
 const MIN_CLEAR_PROBABILITY = 0.95
 const MAX_CLEAR_CORRECTION = 3
+/** In pixels. On smaller text the first recognizer is sure of readings that lack a decimal point. */
+const MIN_CLEAR_HEIGHT = 14
+/** No vocabulary can catch a wrong digit in a phone, so it always gets a second reading. */
+const LONG_NUMBER = /(?:\d ?){8}/
 
 type Recognizers = Pick<Models, "recognize" | "recognizeWithStock">
 
@@ -29,9 +33,14 @@ export function readOutput(output: FrameProbabilities): TextReading[] {
   return readText(sliceFrames(output), "text", { weights: LINE_WEIGHTS })
 }
 
-function isClear(readings: TextReading[]): boolean {
+function isClear(readings: TextReading[], height: number): boolean {
   const [{ reading, probability }] = poolReadings([readings], LINE_WEIGHTS)
-  return probability >= MIN_CLEAR_PROBABILITY && reading.correction <= MAX_CLEAR_CORRECTION
+  return (
+    probability >= MIN_CLEAR_PROBABILITY &&
+    reading.correction <= MAX_CLEAR_CORRECTION &&
+    height >= MIN_CLEAR_HEIGHT &&
+    !LONG_NUMBER.test(reading.key)
+  )
 }
 
 function getStretch({ width }: Bitmap, { key }: TextReading): number {
@@ -41,12 +50,13 @@ function getStretch({ width }: Bitmap, { key }: TextReading): number {
 /** Runs the second recognizer only where the first leaves a doubt. */
 async function recognizeCrop(
   getCrop: (stretch: number) => Bitmap,
+  height: number,
   { recognize, recognizeWithStock }: Recognizers,
 ) {
   const crop = getCrop(1)
   const output = await recognize(crop)
   const readings = readOutput(output)
-  const otherViews = isClear(readings)
+  const otherViews = isClear(readings, height)
     ? []
     : [await recognizeWithStock(getCrop(getStretch(crop, readings[0])))]
   const otherReadings = otherViews.map(readOutput)
@@ -70,7 +80,7 @@ export async function readLine(
   if (height <= 0) return createLineFromText("", region.box)
   const cropBox = padBox(region.box, MARGIN_X * height, MARGIN_Y * height)
   const getCrop = (stretch: number) => cropLine(source, { ...region, box: cropBox }, stretch)
-  const { frames, emissions } = await recognizeCrop(getCrop, recognizers)
+  const { frames, emissions } = await recognizeCrop(getCrop, height, recognizers)
   const layout = { frameCount: frames.frameCount, cropBox, inkBox: region.box }
   const characters = locateCharacters(emissions, layout)
   return { ...region, text: characters.map(({ text }) => text).join(""), characters, frames }
