@@ -88,10 +88,7 @@ test("a synced change refreshes an open table, unless it has unsaved changes", a
   async function reconnect() {
     await app.setOffline(true)
     await expect(app.getText(app.t("common.offlineBanner"))).toBeVisible()
-    await Promise.all([
-      app.page.waitForResponse(new RegExp(`/tables/${table.id}`)),
-      app.setOffline(false),
-    ])
+    await Promise.all([app.page.waitForResponse(/\/table-versions\?/), app.setOffline(false)])
   }
 
   const secondVersion = await seedTable(request, account, { ...table, rows: table.rows.slice(1) })
