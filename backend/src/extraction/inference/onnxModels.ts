@@ -28,6 +28,8 @@ export interface ModelOptions {
 async function loadNetwork(model: Uint8Array, threadCount: number) {
   const session = await InferenceSession.create(model, {
     intraOpNumThreads: threadCount,
+    // Input shapes differ on every run, so a memory plan for each shape would only grow the arena.
+    enableMemPattern: false,
     // Idle threads would otherwise spin between runs and take cores from the other stages.
     extra: { session: { force_spinning_stop: "1" } },
   })
