@@ -179,3 +179,15 @@ it("appends nothing when the rows cannot be stored", async () => {
   await expect(appendToDraft(table.id, createOrderTable())).rejects.toThrow("Disk full")
   expect(getDraftTable()).toBe(table)
 })
+
+it("shows a table as unsaved until its stored draft is removed", async () => {
+  const removeItem = jest.spyOn(getAdapters().storage, "removeItem")
+  let unsavedCountAtRemoval: number | undefined
+  removeItem.mockImplementationOnce(async () => {
+    unsavedCountAtRemoval = getUnsavedDrafts().length
+  })
+
+  await saveDraft(table.id)
+
+  expect(unsavedCountAtRemoval).toBe(1)
+})

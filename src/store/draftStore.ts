@@ -123,6 +123,9 @@ export async function saveDraft(tableId: string): Promise<void> {
   if (!table) throw new Error(`Table ${tableId} has no draft`)
   assertWithinLimit("byteCount", new TextEncoder().encode(JSON.stringify(table)).length)
   const savedTable = await saveTable(table)
+  // The stored draft goes before the editor shows "Saved", so that a restart cannot offer it again.
+  const isUnchanged = getDraft(tableId)?.table === table
+  if (isUnchanged) await getStorage().remove(tableId).catch(reportStorageError)
   updateDraft(tableId, (draft) => markSaved(draft, table, savedTable))
   await draftStorage?.waitUntilIdle()
 }
