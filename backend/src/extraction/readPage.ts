@@ -19,8 +19,10 @@ async function locateText(stored: Bitmap, rotation: Rotation, models: Models, kn
   const image = await rotateBitmap(stored, rotation)
   const survey = known ?? (await surveyImage(image, models.detect))
   if (survey.cores.length === 0) throw new ExtractionError("no_text_found", "Image has no text")
-  const page = await detectText(image, survey, models.detect)
+  // The conversion overlaps with detection's resampling, which runs on libvips' threads.
+  const detection = detectText(image, survey, models.detect)
   const gray = convertToGray(image)
+  const page = await detection
   const source = { gray, background: getBackgroundColor(gray), toImage: page.toImage }
   // Memoized, so that the orientation sample is recognized only once.
   const readRegion = memoize((region: TextRegion) => readLine(region, source, models))

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit"
+import { memoize, range } from "es-toolkit"
 import { getMedian } from "../statistics.ts"
 import type { Point } from "../types.ts"
 
@@ -28,9 +28,10 @@ const SIMPLICITY_SHARE = 0.8
 function createScorer(points: readonly Point[], radius: number) {
   const xs = Float64Array.from(points.map((point) => point.x))
   const ys = Float64Array.from(points.map((point) => point.y))
+  const getHistogram = memoize((binCount: number) => new Float64Array(binCount))
   return ({ slope, divergence }: LineFamily, binSize: number) => {
     const centerBin = Math.ceil((2 * radius) / binSize) + 2
-    const histogram = new Float64Array(2 * centerBin)
+    const histogram = getHistogram(2 * centerBin).fill(0)
     for (let index = 0; index < xs.length; index++) {
       const x = xs[index]
       const position = centerBin + (ys[index] - slope * x) / ((1 + divergence * x) * binSize)

@@ -70,7 +70,8 @@ export function blurBitmap(bitmap: Bitmap, sigma: number): Promise<Bitmap> {
 /** ITU-R BT.601 luma of an RGB bitmap, in 8-bit fixed point. */
 export function convertToGray(bitmap: Bitmap): Bitmap {
   const gray = createBitmap(bitmap)
-  const [source, target] = [bitmap.data, gray.data]
+  const source = bitmap.data
+  const target = gray.data
   for (let index = 0, offset = 0; index < target.length; index++, offset += 3) {
     target[index] = (77 * source[offset] + 150 * source[offset + 1] + 29 * source[offset + 2]) >> 8
   }
