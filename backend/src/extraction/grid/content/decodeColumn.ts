@@ -6,7 +6,6 @@ import type { ExtractedCell, FieldKind, Page } from "../../types.ts"
 import type { GridCell } from "../types.ts"
 import { inferColumnKind } from "./columnKind.ts"
 import { createColumnProfile } from "./columnProfile.ts"
-import { COMMON_HEADER_WORDS } from "./header.ts"
 import { restoreSymbols, suggestSymbols } from "./restoreSymbols.ts"
 
 /** Only a cell whose characters are all this probable may suggest its text to other cells. */
@@ -32,10 +31,6 @@ function isClear({ spans }: GridCell): boolean {
   return spans.every((span) =>
     span.characters.every(({ probability }) => probability >= MIN_CLEAR_PROBABILITY),
   )
-}
-
-function decodeHeader(cell: GridCell, page: Page): ExtractedCell {
-  return decodeGridCell(cell, "text", page, { expectedTexts: COMMON_HEADER_WORDS })
 }
 
 /** Decodes the cells below a header as one kind of value, each supported by the others. */

@@ -3,7 +3,7 @@ import { foldText } from "../../../domain/text.ts"
 import { getMatchShare, isNumericColumn, isNumericText } from "./valueTypes.ts"
 
 /** Words that sellers often name columns with, in Spanish and English, without accents. */
-export const COMMON_HEADER_WORDS = `
+const COMMON_HEADER_WORDS = `
   nombre apellido cliente proveedor vendedor responsable rut telefono fono celular contacto correo
   direccion comuna ciudad region producto articulo item descripcion detalle concepto categoria tipo
   marca modelo color talla medida peso codigo sku lote numero folio boleta factura pedido cantidad
