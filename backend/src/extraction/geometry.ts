@@ -1,3 +1,4 @@
+import { getMedian } from "./statistics.ts"
 import type { Box } from "./types.ts"
 
 export function getWidth(box: Box): number {
@@ -43,4 +44,9 @@ export function padBox(box: Box, paddingX: number, paddingY = paddingX): Box {
     right: box.right + paddingX,
     bottom: box.bottom + paddingY,
   }
+}
+
+/** The median line height, to which the layout thresholds are scaled. */
+export function getTextHeight(lines: readonly { box: Box }[]): number {
+  return getMedian(lines.map(({ box }) => getHeight(box)))
 }

@@ -1,5 +1,4 @@
-import { getCenterX, getCenterY, getHeight, getUnionBox } from "../geometry.ts"
-import { getMedian } from "../statistics.ts"
+import { getCenterX, getCenterY, getHeight, getUnionBox, getTextHeight } from "../geometry.ts"
 import { createLineFromText } from "../textLine.ts"
 import type { Box, Page, Point, TextLine } from "../types.ts"
 import { hasFillEdge } from "./raster/fillEdges.ts"
@@ -20,10 +19,6 @@ const MAX_EDGE_SHIFT = 0.25
 const EDGES = ["left", "top", "right", "bottom"] as const
 
 type Flatten = (point: Point) => Point
-
-export function getTextHeight(lines: readonly TextLine[]): number {
-  return getMedian(lines.map(({ box }) => getHeight(box)))
-}
 
 function hasMoved(box: Box, inkBox: Box): boolean {
   return EDGES.some((edge) => Math.abs(inkBox[edge] - box[edge]) > MAX_EDGE_SHIFT * getHeight(box))

@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit"
+import { getTextHeight } from "../geometry.ts"
 import type { Page, TextLine } from "../types.ts"
-import { analyzeLayout, getTextHeight } from "./analyzeLayout.ts"
+import { analyzeLayout } from "./analyzeLayout.ts"
 import { filterColumns, isCellFilled } from "./gridCells.ts"
 import { mergeIntervals } from "./intervals.ts"
 import { arrangeTable } from "./structure/arrangeTable.ts"

@@ -1,7 +1,7 @@
+import { getTextHeight } from "../../geometry.ts"
 import { foldText } from "../../../domain/text.ts"
 import type { Page, TextLine } from "../../types.ts"
 import { getContentLines, hasStatusBar, TITLE_BAR_BOTTOM } from "../layout/interfaceText.ts"
-import { getTextHeight } from "../layout/rows.ts"
 import { hasColoredBackground } from "./colors.ts"
 
 const PRESENCE_TEXT =

@@ -1,8 +1,7 @@
 import { maxBy, partition, range } from "es-toolkit"
-import { getCenterX, getUnionBox } from "../../geometry.ts"
+import { getCenterX, getUnionBox, getTextHeight } from "../../geometry.ts"
 import { sliceLineByX } from "../../textLine.ts"
 import type { TextLine } from "../../types.ts"
-import { getTextHeight } from "./rows.ts"
 
 const MIN_COLUMN_LINE_COUNT = 2
 /** A line across the gutter, such as a title, cancels this many lines on either side. */

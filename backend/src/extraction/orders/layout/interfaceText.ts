@@ -1,7 +1,6 @@
 import { foldText } from "../../../domain/text.ts"
-import { getHeight } from "../../geometry.ts"
+import { getHeight, getTextHeight } from "../../geometry.ts"
 import type { Page, TextLine } from "../../types.ts"
-import { getTextHeight } from "./rows.ts"
 
 /** The bottom of a phone's status bar and of its title bar, in screen widths. */
 const STATUS_BAR_BOTTOM = 0.125

@@ -6,8 +6,9 @@ import {
   getHorizontalOverlap,
   getUnionBox,
   getVerticalOverlap,
+  getTextHeight,
 } from "../../geometry.ts"
-import { getMedian, getQuantile } from "../../statistics.ts"
+import { getQuantile } from "../../statistics.ts"
 import type { Box, TextLine } from "../../types.ts"
 import type { Boundary, TextRun } from "../types.ts"
 
@@ -37,10 +38,6 @@ export function createRow(lines: readonly TextLine[]): TextRow {
 
 export function getRowText({ lines }: TextRow): string {
   return lines.map(({ text }) => text).join(" ")
-}
-
-export function getTextHeight(lines: readonly { box: Box }[]): number {
-  return getMedian(lines.map(({ box }) => getHeight(box)))
 }
 
 /** Compares with the nearest member only, so that a row may slope or curl. */
