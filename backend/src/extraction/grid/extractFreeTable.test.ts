@@ -113,6 +113,22 @@ describe("rows", () => {
     })
   })
 
+  const drawOnRuledPaper = (thirdLine: string) =>
+    WRAPPED.toSpliced(1, 2, "Ana Soto    Los Olmos,    500", thirdLine).flatMap((line) => [
+      "-".repeat(31),
+      line,
+    ])
+
+  it("joins and flags the end of an unfinished phrase across a ruling", async () => {
+    const { rows } = await extractFreeTable(createDrawnPage(drawOnRuledPaper("Rojas       Maipu")))
+    expect(rows[0][1]).toMatchObject({ text: "Los Olmos, Maipu", flagReason: "uncertainLayout" })
+  })
+
+  it("keeps a line with its own number apart from an unfinished phrase", async () => {
+    const rows = await readDrawing(drawOnRuledPaper("Rojas       Maipu         300"))
+    expect(rows[2]).toBe("Rojas|Maipu|300")
+  })
+
   it("keeps the rows of a table that is ruled only around its body", async () => {
     const body = ["pera     verde", "uva      negra", "kiwi     verde", "mora     negra"]
     const ruling = "-".repeat(14)
@@ -124,6 +140,30 @@ describe("rows", () => {
   it("joins the two lines of a header", async () => {
     const [header] = await readDrawing(STOCK.toSpliced(1, 0, "               Total   Neto"))
     expect(header).toBe("Producto|Cant Total|Precio Neto")
+  })
+})
+
+describe("a column of phones", () => {
+  async function readLastPhone(text: string) {
+    const drawing = [
+      "Nombre    Fono",
+      "Ana       961187131",
+      "Luis      974310552",
+      "Sol       985674410",
+    ]
+    const { rows } = await extractFreeTable(createDrawnPage([...drawing, `Eva       ${text}`]))
+    return rows[3][1]
+  }
+
+  it("flags an invalid number and keeps it as written", async () => {
+    expect(await readLastPhone("112130160")).toMatchObject({
+      text: "112130160",
+      flagReason: "invalidPhone",
+    })
+  })
+
+  it("does not flag a valid number", async () => {
+    expect(await readLastPhone("912130160")).toMatchObject({ text: "912130160", isFlagged: false })
   })
 })
 

@@ -1,5 +1,6 @@
 import { createCell, flagCell } from "../../cell.ts"
 import { decodeCell } from "../../decoding/decodeCell.ts"
+import { formatValue } from "../../decoding/formatValue.ts"
 import type { DecodeOptions } from "../../decoding/readings.ts"
 import { getUnionBox } from "../../geometry.ts"
 import type { ExtractedCell, FieldKind, Page } from "../../types.ts"
@@ -13,6 +14,13 @@ const MIN_CLEAR_PROBABILITY = 0.8
 /** Cells within this many rows suggest their text, which keeps the time linear in the row count. */
 const SUGGESTION_RADIUS = 15
 
+/** A phone or RUT that fails its check has a wrong digit, however clear the ink is. */
+function flagInvalidNumber(cell: ExtractedCell, kind: FieldKind): ExtractedCell {
+  if ((kind !== "phone" && kind !== "rut") || !/\d/.test(cell.text)) return cell
+  const { flagReason } = formatValue(cell.text, kind)
+  return flagReason ? flagCell(cell, flagReason) : cell
+}
+
 function decodeGridCell(
   { spans, isUncertain }: GridCell,
   kind: FieldKind,
@@ -24,7 +32,7 @@ function decodeGridCell(
     const source = page.getSourceBox(getUnionBox(spans.map(({ box }) => box)))
     return flagCell({ ...createCell(), source }, "unclearText")
   }
-  return isUncertain ? flagCell(cell, "uncertainLayout") : cell
+  return isUncertain ? flagCell(cell, "uncertainLayout") : flagInvalidNumber(cell, kind)
 }
 
 function isClear({ spans }: GridCell): boolean {

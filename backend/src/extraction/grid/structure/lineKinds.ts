@@ -81,6 +81,14 @@ function classifyLine(
   return isTail ? "probablyWrapped" : "newRow"
 }
 
+/** Wording outweighs a ruling here, because a long cell runs on to the paper's next line. */
+function isPhraseEnding(boundary: RowBoundary): boolean {
+  const { completesPhrase, canWrap, isCertain, filledShare, distance } = boundary
+  return (
+    completesPhrase && canWrap && !isCertain && filledShare < 1 && distance <= MAX_LINE_DISTANCE
+  )
+}
+
 /** Decides for the line below each boundary whether it starts a row or continues the cells above. */
 export function classifyLines(boundaries: RowBoundary[]): LineKind[] {
   const rowDistance = getRowDistance(boundaries)
@@ -92,5 +100,9 @@ export function classifyLines(boundaries: RowBoundary[]): LineKind[] {
     ),
   }
   let kind: LineKind = "newRow"
-  return boundaries.map((boundary) => (kind = classifyLine(boundary, style, kind !== "newRow")))
+  return boundaries.map((boundary) => {
+    kind = classifyLine(boundary, style, kind !== "newRow")
+    if (kind === "newRow" && isPhraseEnding(boundary)) kind = "probablyWrapped"
+    return kind
+  })
 }

@@ -21,6 +21,8 @@ export interface RowBoundary {
   canWrap: boolean
   /** Each cell below is under a phrase, and one of them starts in lower case. */
   continuesPhrases: boolean
+  /** Each cell below is under a filled one, and one of those ends in a comma or a connective. */
+  completesPhrase: boolean
   /** The lower row lacks a cell, or two where the cells above start in lower case anyway. */
   startsTail: boolean
   /** The share of the columns that the sparser of the two rows fills. */
@@ -36,6 +38,7 @@ const DISTANCE_TOLERANCE = 0.5
 
 /** The tail of a wrapped number, such as a phone, is at most this share of its first line. */
 const MAX_NUMBER_TAIL_SHARE = 0.6
+const UNFINISHED_PHRASE = / (?:\S+,|de|del|con|para|y)$/i
 
 interface ColumnSummary {
   width: number
@@ -128,6 +131,9 @@ function measureWording(upperRow: FragmentRow, lowerRow: FragmentRow, pairs: Lin
       lowerCaseCount > 0 &&
       pairs.length === lowerCount &&
       pairs.every(({ upper }) => getFragmentText(upper).includes(" ")),
+    completesPhrase:
+      pairs.length === lowerCount &&
+      pairs.some(({ upper }) => UNFINISHED_PHRASE.test(getFragmentText(upper))),
     startsTail:
       upperCount - lowerCount > (pairs.some(({ upper }) => startsInLowerCase(upper)) ? 1 : 0),
     filledShare: Math.min(upperCount, lowerCount) / lowerRow.length,
