@@ -9,8 +9,11 @@ dependencies:
   - py-opencv=4.13.0=headless*
   - fonttools=4.67.0
   - onnx=1.21.0
-  - onnxscript=0.5.6
   - onnxruntime=1.24.2
   - mypy=1.20.0
   - pytest=9.1.1
   - ruff=0.16.9
+variables:
+  # Keeps glibc from returning each batch's tensors to the kernel, which slows training on a CPU.
+  MALLOC_MMAP_THRESHOLD_: "1000000000"
+  MALLOC_TRIM_THRESHOLD_: "4000000000"

@@ -1,15 +1,13 @@
-"""The data bundle: everything that training reads, in one file small enough to copy to a GPU host."""
+"""The data bundle: everything that training reads, in one file."""
 
 import csv
 import io
 import json
-import lzma
 import pickle
 import tomllib
 from dataclasses import dataclass
 from pathlib import Path
 
-import cv2
 import numpy as np
 from fontTools import subset
 from fontTools.ttLib import TTFont
@@ -18,7 +16,6 @@ from recognizer.charset import CHARACTERS, normalize_label
 from recognizer.lines import Array, Line, read_lines
 
 EMOJI = "😀😁😂😅😉😊😍😘😎🙂🤗🤔🥰🥺😢🙈👍👌👏🙏🙌👋💪❤💕💖✨🎉🎁🔥✅📦🚚📍📞📱🏠🛍🌸⭐💰👗"
-WEBP_QUALITY = 45
 
 type StrokeSample = list[Array]
 type PenWriter = dict[str, list[StrokeSample]]
@@ -35,19 +32,8 @@ class FontFile:
 
 
 @dataclass(frozen=True)
-class EncodedLine:
-    webp: bytes
-    text: str
-    group: str
-
-    def decode_line(self) -> Line:
-        image = cv2.imdecode(np.frombuffer(self.webp, np.uint8), cv2.IMREAD_GRAYSCALE)
-        return Line(np.asarray(image), self.text, self.group)
-
-
-@dataclass(frozen=True)
 class Bundle:
-    real_lines: list[EncodedLine]
+    real_lines: list[Line]
     pen_writers: dict[str, PenWriter]
     fonts: dict[str, list[FontFile]]
     word_counts: dict[str, dict[str, int]]
@@ -79,9 +65,9 @@ def read_fonts(fonts_directory: Path) -> dict[str, list[FontFile]]:
     }
 
 
-def encode_line(line: Line) -> EncodedLine:
-    _, webp = cv2.imencode(".webp", line.image, [cv2.IMWRITE_WEBP_QUALITY, WEBP_QUALITY])
-    return EncodedLine(webp.tobytes(), normalize_label(line.text), line.group)
+def read_real_lines(lines_directory: Path) -> list[Line]:
+    lines = (line for directory in sorted(lines_directory.iterdir()) for line in read_lines(directory))
+    return [Line(line.image, normalize_label(line.text), line.group) for line in lines]
 
 
 def read_pen_writers(path: Path) -> dict[str, PenWriter]:
@@ -102,20 +88,19 @@ def read_word_counts(path: Path) -> dict[str, int]:
 
 
 def create_bundle(data_directory: Path, fonts_directory: Path) -> Bundle:
-    line_directories = sorted((data_directory / "training" / "lines").iterdir())
     return Bundle(
         fonts=read_fonts(fonts_directory),
-        real_lines=[encode_line(line) for directory in line_directories for line in read_lines(directory)],
+        real_lines=read_real_lines(data_directory / "training" / "lines"),
         pen_writers=read_pen_writers(data_directory / "training" / "pen-strokes.json"),
         word_counts={path.stem: read_word_counts(path) for path in (data_directory / "reference").glob("*.csv")},
     )
 
 
 def save_bundle(bundle: Bundle, path: Path) -> None:
-    path.write_bytes(lzma.compress(pickle.dumps(bundle)))
+    path.write_bytes(pickle.dumps(bundle))
 
 
 def load_bundle(path: Path) -> Bundle:
     """Unpickles `path`, so it must be a file that you created with the `pack` command."""
-    bundle: Bundle = pickle.loads(lzma.decompress(path.read_bytes()))
+    bundle: Bundle = pickle.loads(path.read_bytes())
     return bundle

@@ -60,6 +60,7 @@ def compute_edit_distance(expected: str, actual: str) -> int:
 
 @torch.no_grad()
 def predict_lines(model: Recognizer, lines: Sequence[Line]) -> list[Prediction]:
+    model.eval()
     predictions = []
     for batch in batched(sorted(lines, key=lambda line: line.image.shape[1]), BATCH_SIZE):
         images = torch.zeros(len(batch), 1, LINE_HEIGHT, batch[-1].image.shape[1])

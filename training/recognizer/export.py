@@ -6,7 +6,6 @@ from pathlib import Path
 import onnx
 import torch
 from onnx import numpy_helper
-from onnxscript import optimizer
 from torch import Tensor
 
 from recognizer.charset import CHARACTERS
@@ -24,40 +23,42 @@ class SoftmaxRecognizer(Recognizer):
         return super().forward(images).softmax(-1)
 
 
+def write_onnx_file(model: SoftmaxRecognizer, path: Path) -> None:
+    torch.onnx.export(
+        model,
+        (torch.zeros(1, 1, LINE_HEIGHT, 160),),
+        path,
+        input_names=["images"],
+        output_names=["probabilities"],
+        dynamic_axes={"images": {0: "batch", 3: "width"}, "probabilities": {0: "batch", 1: "frames"}},
+        opset_version=OPSET_VERSION,
+        dynamo=False,  # torch.export cannot trace an LSTM over a dynamic length.
+        # Folding and deduplication rename weights, after which training could not resume.
+        do_constant_folding=False,
+        keep_initializers_as_inputs=True,
+    )
+    model_proto = onnx.load(path)
+    del model_proto.graph.input[1:]  # ONNX Runtime does not optimize weights that are also inputs.
+    onnx.save(model_proto, path)
+
+
 def export_model(model: Recognizer, output_directory: Path, temperature: float = 1.0) -> None:
     """Writes the model, with its logits divided by `temperature`, and its character set."""
     exported = SoftmaxRecognizer().eval()
     exported.load_state_dict(model.state_dict())
-    for parameter in exported.head.parameters():
+    for parameter in (*exported.head.parameters(), exported.recurrent_head.output.weight):
         parameter.data /= temperature
-    program = torch.onnx.export(
-        exported,
-        (torch.zeros(2, 1, LINE_HEIGHT, 160),),
-        input_names=["images"],
-        output_names=["probabilities"],
-        dynamic_shapes=({0: "batch", 3: "width"},),
-        opset_version=OPSET_VERSION,
-        optimize=False,  # The full optimizer renames weights, after which training could not resume.
-        verbose=False,
-    )
-    assert program is not None
-    # Folding the transposition of a linear weight would rename it.
-    optimizer.fold_constants(program.model, should_fold=lambda node: node.op_type != "Transpose")
-    optimizer.remove_unused_nodes(program.model)
-    model_proto = program.model_proto
-    for node in model_proto.graph.node:
-        node.ClearField("metadata_props")  # Stack traces with local file paths.
     output_directory.mkdir(parents=True, exist_ok=True)
-    onnx.save(model_proto, output_directory / MODEL_FILE)
+    write_onnx_file(exported, output_directory / MODEL_FILE)
     characters = json.dumps(list(CHARACTERS), ensure_ascii=False, indent=2)
     (output_directory / CHARACTERS_FILE).write_text(characters + "\n", encoding="utf-8")
 
 
 def load_model(path: Path) -> Recognizer:
-    """Loads an exported .onnx model, a .pt checkpoint or the directory of the PP-OCRv4 base weights."""
+    """Loads an exported .onnx model, a .pt checkpoint or the directory of the base weights, in evaluation mode."""
     if path.is_dir():
-        return load_pretrained(path)
-    model = Recognizer()
+        return load_pretrained(path).eval()
+    model = Recognizer().eval()
     if path.suffix != ".onnx":
         model.load_state_dict(torch.load(path, map_location="cpu"))
         return model

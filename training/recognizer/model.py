@@ -1,4 +1,4 @@
-"""PaddleOCR's PP-OCRv4 recognizer, with gray input, folded normalization and a Latin output layer."""
+"""PaddleOCR's PP-OCRv4 recognizer, with gray input, folded normalization, a Latin output layer and a recurrent head."""
 
 import torch
 from torch import Tensor, nn
@@ -11,6 +11,8 @@ STEM_CHANNELS = 16
 BACKBONE_CHANNELS = 480
 TOKEN_CHANNELS = 120
 HEAD_COUNT = 8
+RECURRENT_CHANNELS = 160
+DROPOUT = 0.1
 # Input channels, output channels, kernel size, stride, and whether the block has squeeze-and-excitation.
 BLOCK_SHAPES = (
     (16, 32, 3, (1, 1), False),
@@ -27,22 +29,39 @@ BLOCK_SHAPES = (
 )
 
 
+class PointwiseConvolution(nn.Conv2d):
+    """Trains as one matrix product per batch, which is faster on a CPU, and exports as a convolution."""
+
+    def __init__(self, input_channels: int, output_channels: int) -> None:
+        super().__init__(input_channels, output_channels, 1)
+
+    def forward(self, features: Tensor) -> Tensor:
+        if not self.training:
+            return super().forward(features)
+        return functional.linear(features.movedim(1, 3), self.weight.flatten(1), self.bias).movedim(3, 1)
+
+
 class Shift(nn.Module):
     """Adds a constant that cannot be folded into the next convolution, because of its zero padding or a gate."""
 
-    def __init__(self) -> None:
+    def __init__(self, channels: int) -> None:
         super().__init__()
+        self.channels = channels
         self.value = nn.Buffer(torch.zeros(1))
 
     def forward(self, features: Tensor) -> Tensor:
-        return features + self.value
+        if self.training:
+            return features.add_(self.value)
+        # ONNX Runtime converts its blocked memory layout around an addition, but not around a batch norm.
+        zeros, ones = (torch.full((self.channels,), value, device=features.device) for value in (0.0, 1.0))
+        return functional.batch_norm(features, zeros, zeros, ones, zeros + self.value, eps=1.0)
 
 
 class SqueezeExcitation(nn.Module):
     def __init__(self, channels: int) -> None:
         super().__init__()
         self.gate = nn.Sequential(
-            nn.Conv2d(channels, channels // 4, 1), nn.ReLU(), nn.Conv2d(channels // 4, channels, 1)
+            PointwiseConvolution(channels, channels // 4), nn.ReLU(), PointwiseConvolution(channels // 4, channels)
         )
 
     def forward(self, features: Tensor) -> Tensor:
@@ -67,16 +86,32 @@ class AttentionBlock(nn.Module):
         return tokens.add(self.feed_forward(tokens))
 
 
+class RecurrentHead(nn.Module):
+    """Returns a correction to the logits. It starts at zero, so the base weights keep their readings."""
+
+    def __init__(self, input_channels: int) -> None:
+        super().__init__()
+        self.input = nn.Sequential(nn.LayerNorm(input_channels), nn.Dropout(DROPOUT))
+        self.lstm = nn.LSTM(input_channels, RECURRENT_CHANNELS, num_layers=2, dropout=DROPOUT, bidirectional=True)
+        self.output = nn.Linear(2 * RECURRENT_CHANNELS, CLASS_COUNT, bias=False)
+        nn.init.zeros_(self.output.weight)
+
+    def forward(self, features: Tensor) -> Tensor:
+        states, _ = self.lstm(self.input(features.permute(2, 0, 1)))
+        correction: Tensor = self.output(states).transpose(0, 1)
+        return correction
+
+
 def create_block(
     input_channels: int, output_channels: int, kernel_size: int, stride: tuple[int, int], has_excitation: bool
 ) -> nn.Sequential:
     return nn.Sequential(
         nn.Conv2d(input_channels, input_channels, kernel_size, stride, kernel_size // 2, groups=input_channels),
         nn.Hardswish(),
-        *((Shift(), SqueezeExcitation(input_channels)) if has_excitation else ()),
-        nn.Conv2d(input_channels, output_channels, 1),
+        *((Shift(input_channels), SqueezeExcitation(input_channels)) if has_excitation else ()),
+        PointwiseConvolution(input_channels, output_channels),
         nn.Hardswish(),
-        Shift(),
+        Shift(output_channels),
     )
 
 
@@ -84,7 +119,7 @@ def create_projection(input_channels: int) -> nn.Sequential:
     return nn.Sequential(
         nn.Conv2d(input_channels, TOKEN_CHANNELS // 2, (1, 3), padding=(0, 1)),
         nn.SiLU(),
-        nn.Conv2d(TOKEN_CHANNELS // 2, TOKEN_CHANNELS, 1),
+        PointwiseConvolution(TOKEN_CHANNELS // 2, TOKEN_CHANNELS),
         nn.SiLU(),
         nn.Flatten(2),
     )
@@ -102,13 +137,16 @@ class Recognizer(nn.Module):
         self.blocks = nn.Sequential(*(create_block(*shape) for shape in BLOCK_SHAPES))
         self.neck_input = create_projection(BACKBONE_CHANNELS)
         self.neck = nn.Sequential(AttentionBlock(), AttentionBlock(), nn.LayerNorm(TOKEN_CHANNELS))
-        self.neck_output = nn.Sequential(nn.Conv2d(TOKEN_CHANNELS, BACKBONE_CHANNELS, 1), nn.SiLU())
+        self.neck_output = nn.Sequential(PointwiseConvolution(TOKEN_CHANNELS, BACKBONE_CHANNELS), nn.SiLU())
         self.head_input = create_projection(2 * BACKBONE_CHANNELS)
         self.head = nn.Linear(TOKEN_CHANNELS, CLASS_COUNT)
+        self.recurrent_head = RecurrentHead(BACKBONE_CHANNELS + TOKEN_CHANNELS)
 
     def forward(self, images: Tensor) -> Tensor:
-        features = functional.avg_pool2d(self.blocks(self.stem(images)), (3, 2))
+        features = self.blocks(self.stem(images).contiguous(memory_format=torch.channels_last))
+        features = functional.avg_pool2d(features, (3, 2))
         tokens = self.neck(self.neck_input(features).transpose(1, 2))
         context = self.neck_output(tokens.transpose(1, 2).unsqueeze(2))
-        logits: Tensor = self.head(self.head_input(torch.cat((features, context), dim=1)).transpose(1, 2))
-        return logits
+        head_features = self.head_input(torch.cat((features, context), dim=1))
+        logits: Tensor = self.head(head_features.transpose(1, 2))
+        return logits.add(self.recurrent_head(torch.cat((features.flatten(2), head_features), dim=1)))

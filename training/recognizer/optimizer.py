@@ -3,7 +3,7 @@
 Folding the batch norms leaves the network ill-conditioned, so SOAP learns more from each line than Adam does.
 """
 
-from collections.abc import Iterable
+from collections.abc import Mapping
 
 import torch
 from torch import Tensor
@@ -14,7 +14,10 @@ COVARIANCE_DECAY = 0.99
 EARLY_BASIS_STEPS = (6, 20, 50)
 BASIS_INTERVAL = 100
 MAX_GRADIENT_NORM = 1.0
-MIN_PARAMETER_RMS = 0.01
+WEIGHT_DECAY = 0.004
+# A longer axis is not rotated: it would cost more time than it saves.
+MAX_ROTATED_ROWS = 512
+MAX_ROTATED_COLUMNS = 1500
 EPSILON = 1e-9
 
 
@@ -34,43 +37,65 @@ class AdamState:
         return self.momentum / (self.variance.sqrt() + EPSILON)
 
 
+class Rotation:
+    """The eigenbasis of the gradient covariance along one axis of a weight matrix."""
+
+    def __init__(self, matrix: Tensor, axis: int) -> None:
+        self.axis = axis
+        self.basis = torch.eye(matrix.shape[axis], device=matrix.device)
+        self.covariance = torch.zeros_like(self.basis)
+
+    def multiply_axis(self, transform: Tensor, matrix: Tensor) -> Tensor:
+        return transform @ matrix if self.axis == 0 else matrix @ transform.T
+
+    def add_gradient(self, gradient: Tensor) -> None:
+        vectors = gradient.movedim(self.axis, 0)
+        self.covariance.addmm_(vectors, vectors.T, beta=COVARIANCE_DECAY)
+
+
 class SoapState(AdamState):
     """Keeps Adam's moments in the rotated coordinates."""
 
     def __init__(self, matrix: Tensor) -> None:
         super().__init__(matrix)
-        self.row_basis, self.column_basis = (torch.eye(size, device=matrix.device) for size in matrix.shape)
-        self.row_covariance, self.column_covariance = (matrix.new_zeros(size, size) for size in matrix.shape)
+        limits = (MAX_ROTATED_ROWS, MAX_ROTATED_COLUMNS)
+        self.rotations = [Rotation(matrix, axis) for axis, limit in enumerate(limits) if matrix.shape[axis] <= limit]
 
-    def update_bases(self) -> None:
-        row_basis, column_basis = compute_eigenbasis(self.row_covariance), compute_eigenbasis(self.column_covariance)
-        row_change, column_change = row_basis.T @ self.row_basis, self.column_basis.T @ column_basis
-        self.momentum = row_change @ self.momentum @ column_change
-        self.variance = row_change.square() @ self.variance @ column_change.square()
-        self.row_basis, self.column_basis = row_basis, column_basis
+    def update_basis(self, rotation: Rotation) -> None:
+        basis = compute_eigenbasis(rotation.covariance)
+        change = basis.T @ rotation.basis
+        self.momentum = rotation.multiply_axis(change, self.momentum)
+        self.variance = rotation.multiply_axis(change.square(), self.variance)
+        rotation.basis = basis
 
     def compute_update(self, gradient: Tensor, step_count: int) -> Tensor:
-        self.row_covariance.addmm_(gradient, gradient.T, beta=COVARIANCE_DECAY)
-        self.column_covariance.addmm_(gradient.T, gradient, beta=COVARIANCE_DECAY)
-        if step_count in EARLY_BASIS_STEPS or step_count % BASIS_INTERVAL == 0:
-            self.update_bases()
-        update = super().compute_update(self.row_basis.T @ gradient @ self.column_basis, step_count)
-        return self.row_basis @ update @ self.column_basis.T
+        rotated_gradient = gradient
+        for rotation in self.rotations:
+            rotation.add_gradient(gradient)
+            if step_count in EARLY_BASIS_STEPS or step_count % BASIS_INTERVAL == 0:
+                self.update_basis(rotation)
+            rotated_gradient = rotation.multiply_axis(rotation.basis.T, rotated_gradient)
+        update = super().compute_update(rotated_gradient, step_count)
+        for rotation in self.rotations:
+            update = rotation.multiply_axis(rotation.basis, update)
+        return update
 
 
 class Optimizer:
-    def __init__(self, parameters: Iterable[Tensor]) -> None:
-        self.parameters = [parameter for parameter in parameters if parameter.requires_grad]
+    def __init__(self, scale_by_parameter: Mapping[Tensor, float]) -> None:
+        self.parameters, self.scales = list(scale_by_parameter), list(scale_by_parameter.values())
         matrices = [parameter.detach().reshape(len(parameter), -1) for parameter in self.parameters]
         self.states = [SoapState(matrix) if matrix.shape[1] > 1 else AdamState(matrix) for matrix in matrices]
-        self.scales = [max(matrix.square().mean().sqrt().item(), MIN_PARAMETER_RMS) for matrix in matrices]
         self.step_count = 0
 
-    def minimize_loss(self, loss: Tensor, learning_rate: float) -> None:
-        """Takes one step. `learning_rate` is relative to each parameter's initial RMS."""
-        gradients = torch.autograd.grad(loss, self.parameters)
-        clip_factor = (MAX_GRADIENT_NORM / torch.nn.utils.get_total_norm(gradients)).clamp(max=1)
+    def apply_gradients(self, learning_rate: float) -> None:
+        """Takes one step and clears the gradients. `learning_rate` is multiplied by each parameter's scale."""
+        torch.nn.utils.clip_grad_norm_(self.parameters, MAX_GRADIENT_NORM)
         self.step_count += 1
-        for parameter, gradient, state, scale in zip(self.parameters, gradients, self.states, self.scales, strict=True):
-            update = state.compute_update(clip_factor * gradient.reshape(len(gradient), -1), self.step_count)
+        for parameter, state, scale in zip(self.parameters, self.states, self.scales, strict=True):
+            assert parameter.grad is not None
+            update = state.compute_update(parameter.grad.reshape(len(parameter), -1), self.step_count)
+            if parameter.dim() > 1:
+                parameter.data.mul_(1 - learning_rate * WEIGHT_DECAY)
             parameter.data.sub_(update.reshape(parameter.shape), alpha=learning_rate * scale)
+            parameter.grad = None

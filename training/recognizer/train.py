@@ -9,7 +9,7 @@ from statistics import fmean
 
 import cv2
 import torch
-from torch import nn
+from torch import Tensor, nn
 
 from recognizer.augmentation import augment_batch
 from recognizer.batches import Batch, generate_batches
@@ -21,16 +21,19 @@ from recognizer.synthesis.mixture import LineMixture
 from recognizer.validation import create_validation_sets
 
 WARMUP_STEPS = 20
-FROZEN_BLOCK_COUNT = 5
+BATCHES_PER_STEP = 4
+EARLY_BLOCK_COUNT = 4
+MIN_PARAMETER_SCALE = 0.01
+RECURRENT_PARAMETER_SCALE = 0.25
 
 
 @dataclass(frozen=True)
 class TrainingOptions:
     minutes: float = 60.0
     learning_rate: float = 3e-3
-    decay_fraction: float = 0.7
-    batch_columns: int = 3200
-    process_count: int = 3
+    decay_fraction: float = 0.9
+    batch_columns: int = 2200
+    process_count: int = 4
     report_count: int = 3
     validation_count: int = 100
     seed: int = 1
@@ -46,11 +49,20 @@ def get_rate_factor(progress: float, decay_fraction: float) -> float:
     return remaining / decay_fraction if remaining < decay_fraction else 1.0
 
 
-def freeze_expensive_layers(model: Recognizer) -> None:
-    """The first blocks and the depthwise kernels hold few parameters but take most of a CPU's backward pass."""
+def get_expensive_layers(model: Recognizer) -> nn.ModuleList:
+    """The first blocks and the depthwise kernels hold few parameters but take half of a CPU's backward pass."""
     depthwise = [module for module in model.modules() if isinstance(module, nn.Conv2d) and module.groups > 1]
-    for module in (model.stem, model.blocks[:FROZEN_BLOCK_COUNT], *depthwise):
-        module.requires_grad_(False)
+    return nn.ModuleList((model.stem, model.blocks[:EARLY_BLOCK_COUNT], *depthwise))
+
+
+def get_parameter_scales(model: Recognizer) -> dict[Tensor, float]:
+    """A pretrained parameter moves in proportion to its RMS. The recurrent head starts untrained and moves faster."""
+    return {
+        parameter: RECURRENT_PARAMETER_SCALE
+        if name.startswith("recurrent_head")
+        else max(parameter.square().mean().sqrt().item(), MIN_PARAMETER_SCALE)
+        for name, parameter in model.named_parameters()
+    }
 
 
 class Trainer:
@@ -63,10 +75,10 @@ class Trainer:
         self.options = options
         self.device = select_device()
         self.process_count = options.process_count if self.device.type == "cpu" else 1
-        freeze_expensive_layers(model)
+        self.expensive_layers = get_expensive_layers(model)
         nn.utils.convert_conv2d_weight_memory_format(model, torch.channels_last)
         self.model = model.to(self.device).share_memory()
-        self.optimizer = Optimizer(model.parameters())
+        self.optimizer = Optimizer(get_parameter_scales(model))
         self.mixture = LineMixture(bundle, options.seed)
         self.validation_sets = create_validation_sets(bundle, self.mixture, options.validation_count)
         self.batches = generate_batches(self.mixture, options.batch_columns)
@@ -82,15 +94,25 @@ class Trainer:
         self.mixture.random.seed(seed)
         self.mixture.select_shard(process_index, self.process_count)
 
-    def run_step(self) -> float:
+    def accumulate_gradients(self) -> float:
         batch = Batch._make(tensor.to(self.device) for tensor in next(self.batches))
         loss = compute_loss(self.model(augment_batch(batch)).log_softmax(-1), batch.labels)
-        warmup_factor = (self.optimizer.step_count + 1) / WARMUP_STEPS
-        rate_factor = min(warmup_factor, get_rate_factor(self.get_progress(), self.options.decay_fraction))
-        self.optimizer.minimize_loss(loss, self.options.learning_rate * rate_factor)
+        torch.autograd.backward(loss / BATCHES_PER_STEP)
         with self.line_count.get_lock():
             self.line_count.value += len(batch.labels)
         return loss.item()
+
+    def run_step(self) -> float:
+        """The expensive layers take their gradients from the step's first batch only."""
+        self.model.train()
+        losses = []
+        for batch_index in range(BATCHES_PER_STEP):
+            self.expensive_layers.requires_grad_(batch_index == 0)
+            losses.append(self.accumulate_gradients())
+        warmup_factor = (self.optimizer.step_count + 1) / WARMUP_STEPS
+        rate_factor = min(warmup_factor, get_rate_factor(self.get_progress(), self.options.decay_fraction))
+        self.optimizer.apply_gradients(self.options.learning_rate * rate_factor)
+        return fmean(losses)
 
     def train_until(self, progress: float) -> float:
         """Returns the mean loss."""

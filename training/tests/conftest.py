@@ -7,7 +7,7 @@ import pytest
 import torch
 from PIL import Image, ImageDraw, ImageFont
 
-from recognizer.bundle import Bundle, FontFile, encode_line
+from recognizer.bundle import Bundle, FontFile
 from recognizer.lines import LINE_HEIGHT, Line
 
 FONT_GROUPS = ("handwriting", "script", "capitals", "interface", "print", "validation_handwriting", "validation_print")
@@ -35,7 +35,7 @@ def bundle() -> Bundle:
         *(draw_line(digit, "swiss-digits:1") for digit in string.digits),
     ]
     return Bundle(
-        real_lines=[encode_line(line) for line in lines],
+        real_lines=lines,
         pen_writers={
             name: {character: [[generator.integers(0, 500, (6, 2))]] for character in characters} for name in "abc"
         },

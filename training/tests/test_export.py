@@ -14,7 +14,11 @@ TEMPERATURE = 1.5
 @pytest.fixture(scope="module")
 def model() -> Recognizer:
     torch.manual_seed(0)
-    return Recognizer().requires_grad_(False)
+    model = Recognizer().requires_grad_(False).eval()
+    # These start at zero, which would hide their part of the graph.
+    for tensor in (model.recurrent_head.output.weight, *model.buffers()):
+        tensor.normal_(std=0.1)
+    return model
 
 
 @pytest.fixture(scope="module")

@@ -20,9 +20,10 @@ def test_the_optimizer_solves_an_ill_conditioned_regression() -> None:
     inputs = torch.randn(64, 8) + 5
     expected = inputs @ torch.randn(8, 4)
     weight = torch.randn(8, 4, requires_grad=True)
-    optimizer = Optimizer([weight])
+    optimizer = Optimizer({weight: 1})
     for step_index in range(300):
-        optimizer.minimize_loss((inputs @ weight - expected).square().mean(), 0.2 * (1 - step_index / 300))
+        torch.autograd.backward((inputs @ weight - expected).square().mean())
+        optimizer.apply_gradients(0.2 * (1 - step_index / 300))
     torch.testing.assert_close(inputs @ weight, expected, atol=0.05, rtol=0)
 
 

@@ -23,4 +23,7 @@ def resample_images(images: Tensor, height: int, width: int) -> Tensor:
 
 
 def blur_images(images: Tensor) -> Tensor:
-    return functional.avg_pool2d(images, 3, stride=1, padding=1, count_include_pad=False)
+    """A 3x3 box filter. Sums of slices are several times faster than avg_pool2d on one channel."""
+    padded = functional.pad(images, (1, 1, 1, 1), mode="replicate")
+    rows = padded[:, :, :-2] + padded[:, :, 1:-1] + padded[:, :, 2:]
+    return (rows[..., :-2] + rows[..., 1:-1] + rows[..., 2:]) / 9

@@ -8,7 +8,7 @@ from random import Random
 
 import numpy as np
 
-from recognizer.bundle import Bundle, EncodedLine
+from recognizer.bundle import Bundle
 from recognizer.charset import restrict_text
 from recognizer.lines import LINE_HEIGHT, Array, Line
 from recognizer.synthesis.crop import crop_handwriting, crop_print, crop_real_line, frame_image, trim_image
@@ -50,9 +50,10 @@ class LineMixture:
         alphabets = [create_alphabet(writer) for writer in bundle.pen_writers.values()]
         self.pen_alphabets, self.validation_alphabets = alphabets[1:-1], [alphabets[0], alphabets[-1]]
         self.real_lines: list[Line] = []
+        self.pending_real_lines: list[Line] = []
         self.validation_lines: list[Line] = []
         self.digit_images: dict[str, list[Array]] = defaultdict(list)
-        for line in map(EncodedLine.decode_line, bundle.real_lines):
+        for line in bundle.real_lines:
             if line.group.startswith(DIGIT_SOURCE):
                 self.digit_images[line.text].append(trim_image(extract_coverage(line.image)))
             elif is_validation_group(line.group):
@@ -62,16 +63,17 @@ class LineMixture:
         foreign_words = sorted({word for line in self.real_lines for word in line.text.split() if "ß" not in word})
         self.texts = TextGenerator(bundle.word_counts, foreign_words, self.random)
         self.weight_by_source = {
-            self.sample_real_line: 34,
-            self.sample_pen_line: 34,
+            self.sample_real_line: 39,
+            self.sample_pen_line: 30,
             self.sample_scanned_number: 5,
-            self.sample_handwriting_font: 13,
+            self.sample_handwriting_font: 12,
             self.sample_print: 13.5,
             self.sample_blank: 0.5,
         }
 
     def select_shard(self, shard_index: int, shard_count: int) -> None:
-        """Divides the large font groups between processes, so that each font is rasterized once."""
+        """Divides the real lines and the large font groups between processes, so that they repeat no work."""
+        self.real_lines = self.real_lines[shard_index::shard_count] or self.real_lines
         for group in ("handwriting", "script", "print"):
             self.fonts[group] = self.fonts[group][shard_index::shard_count] or self.fonts[group]
 
@@ -89,7 +91,9 @@ class LineMixture:
         return Sample(crop_print(ink, self.random), ink.text, Medium.PRINT)
 
     def sample_real_line(self) -> Sample:
-        line = self.random.choice(self.real_lines)
+        if not self.pending_real_lines:
+            self.pending_real_lines = self.random.sample(self.real_lines, len(self.real_lines))
+        line = self.pending_real_lines.pop()
         coverage = extract_coverage(line.image, flatten_paper=self.random.random() < 0.6)
         return Sample(crop_real_line(coverage, self.random), line.text, Medium.REAL_HANDWRITING)
 
@@ -104,9 +108,12 @@ class LineMixture:
     def sample_handwriting_font(self) -> Sample:
         group = self.random.choices(("handwriting", "script", "capitals"), (66, 30, 4))[0]
         text = self.generate_text("line")
+        if group == "capitals":
+            text = text.upper()
+        elif group == "script" and text.isupper():
+            text = text.title()  # A run of ornate capitals is illegible.
         typeface = load_typeface(self.random.choice(self.fonts[group]))
-        ink = typeset_handwriting(text.upper() if group == "capitals" else text, typeface, self.random)
-        return self.frame_handwriting(ink)
+        return self.frame_handwriting(typeset_handwriting(text, typeface, self.random))
 
     def sample_print(self) -> Sample:
         text = self.generate_text("printed_line")

@@ -27,6 +27,15 @@ MARK_METRICS = {
 }
 
 
+def vary_glyph(glyph: PenGlyph, jitter: float, random: Random) -> Array:
+    """Moves the glyph's centre within its box, which resizes loops and bowls, and offsets each stroke."""
+    size = np.array((max(glyph.width, 0.01), glyph.height))
+    centre_offset = np.clip((random.gauss(0, 0.2), random.gauss(0, 0.28)), -0.6, 0.6)
+    stroke_offsets = [(random.gauss(0, 0.6 * jitter), random.gauss(0, 0.6 * jitter)) for _ in glyph.stroke_lengths]
+    points: Array = glyph.points * (1 + centre_offset * (1 - glyph.points / size))
+    return points + np.repeat(stroke_offsets, glyph.stroke_lengths, axis=0)
+
+
 class PenStyle:
     def __init__(self, alphabets: Sequence[PenAlphabet], random: Random) -> None:
         self.random = random
@@ -78,7 +87,8 @@ class PenStyle:
         transform = np.array(((scale_x, shear_y), (shear_x, scale_y)), np.float32)
         offset_x = left - shear_x * glyph.height / 2
         offset_y = random.gauss(-bottom, 0.8 * self.jitter) - glyph.height * scale_y - shear_y * glyph.width / 2
-        return glyph.points @ transform + np.array((offset_x, offset_y), np.float32), glyph.width * scale_x
+        points = vary_glyph(glyph, self.jitter, random)
+        return points @ transform + np.array((offset_x, offset_y), np.float32), glyph.width * scale_x
 
 
 def distort_points(points: Array, random: Random) -> Array:
