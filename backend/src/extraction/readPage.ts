@@ -9,7 +9,6 @@ import { decodeImage } from "./image/decodeImage.ts"
 import { transformBox } from "./image/homography.ts"
 import type { Models } from "./inference/models.ts"
 import { chooseOrientationSample, isUpsideDown } from "./recognition/orientation.ts"
-import { isPrintedPage, markAsPrinted } from "./recognition/printDetection.ts"
 import { readLine } from "./recognition/readLine.ts"
 import { removeShowThrough } from "./recognition/showThrough.ts"
 import { createSourceBox } from "./sourceBox.ts"
@@ -52,14 +51,12 @@ export async function readPage(image: Buffer, models: Models, imageIndex = 0): P
   const lines = (await readLines(text.regions))
     .filter((line) => line.text !== "")
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
-  const isPrinted = isPrintedPage(lines)
-  const markLines = (unmarked: TextLine[]) => (isPrinted ? unmarked.map(markAsPrinted) : unmarked)
   return {
     width,
     height,
-    lines: markLines(removeShowThrough({ lines, raster })),
+    lines: removeShowThrough({ lines, raster }),
     raster,
-    readRegions: (boxes) => readLines(boxes.map((box) => ({ box, slope: 0 }))).then(markLines),
+    readRegions: (boxes) => readLines(boxes.map((box) => ({ box, slope: 0 }))),
     getSourceBox: (box) =>
       createSourceBox(transformBox(source.toImage, box), source.gray, { imageIndex, rotation }),
   }

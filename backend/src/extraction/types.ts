@@ -37,10 +37,8 @@ export interface FrameProbabilities {
 }
 
 interface LineFrames extends FrameProbabilities {
-  /** For an unclear line, the stock recognizer's output for the same area. */
+  /** For tiny text, the stock recognizer's output for the same area. */
   otherViews?: FrameProbabilities[]
-  /** Whether the line's page is printed or typed. */
-  isPrinted?: boolean
 }
 
 export interface LineCharacter {

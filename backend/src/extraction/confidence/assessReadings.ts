@@ -4,9 +4,9 @@ import type { PooledValue } from "../decoding/poolReadings.ts"
 import type { Reading } from "../decoding/readings.ts"
 import type { FieldKind, FlagReason } from "../types.ts"
 
-const FLAG_THRESHOLD = 0.88
+const FLAG_THRESHOLD = 0.85
 /** A logistic regression from the evidence for a reading to the odds that it is correct. */
-const WEIGHTS = { bias: 0.85, logOdds: 0.62, correction: -0.2, unlistedWord: -1.1 }
+const WEIGHTS = { bias: -0.1, logOdds: 0.83, correction: -0.02, unlistedWord: -0.59 }
 /** Keeps the log-odds finite. */
 const PROBABILITY_MARGIN = 0.001
 /** A reading that the recognizer finds this much less likely than its own overrides clear ink. */

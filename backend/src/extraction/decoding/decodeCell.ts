@@ -3,7 +3,6 @@ import { createCell, flagCell } from "../cell.ts"
 import { assessReadings } from "../confidence/assessReadings.ts"
 import { getUnionBox } from "../geometry.ts"
 import type { ExtractedCell, FieldKind, Page, TextLine } from "../types.ts"
-import { HANDWRITING_WEIGHTS, PRINT_WEIGHTS } from "./decodingWeights.ts"
 import { formatValue } from "./formatValue.ts"
 import { createViewLattices, isRecognizedLine, type RecognizedLine } from "./lattice.ts"
 import { poolReadings } from "./poolReadings.ts"
@@ -18,12 +17,9 @@ function joinTexts(parts: readonly { text: string }[]): string {
 }
 
 function readCell(spans: RecognizedLine[], kind: FieldKind, options: DecodeOptions): ExtractedCell {
-  const weights = spans[0].frames.isPrinted ? PRINT_WEIGHTS : HANDWRITING_WEIGHTS
-  const readings = createViewLattices(spans).map((frames) =>
-    findReadings(frames, kind, { ...options, weights }),
-  )
+  const readings = createViewLattices(spans).map((frames) => findReadings(frames, kind, options))
   const { best, alternatives, confidence, flagReason } = assessReadings(
-    poolReadings(readings, weights),
+    poolReadings(readings),
     kind,
   )
   return {

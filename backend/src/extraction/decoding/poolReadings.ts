@@ -1,6 +1,5 @@
 import { sumBy, uniqBy } from "es-toolkit"
 import { clamp } from "../statistics.ts"
-import type { DecodingWeights } from "./decodingWeights.ts"
 import type { Reading } from "./readings.ts"
 
 /** One recognizer cannot rule a value out by more than this factor. */
@@ -37,11 +36,10 @@ function getViewWeight(best: Reading, firstBest: Reading): number {
  */
 export function poolReadings<Candidate extends Reading>(
   readingsByView: readonly Candidate[][],
-  { otherView }: DecodingWeights,
 ): PooledValue<Candidate>[] {
   const views = readingsByView.map((readings, index) => ({
     values: groupReadings(readings),
-    weight: index === 0 ? 1 : otherView * getViewWeight(readings[0], readingsByView[0][0]),
+    weight: index === 0 ? 1 : getViewWeight(readings[0], readingsByView[0][0]),
   }))
   const exponent = 1 / sumBy(views, (view) => view.weight)
   const getProbability = ({ key }: Reading) =>

@@ -10,7 +10,6 @@ import {
   getGreedyLogLikelihood,
   getLogLikelihood,
 } from "./ctc.ts"
-import type { DecodingWeights } from "./decodingWeights.ts"
 import { DISTRICT_SPELLINGS } from "./districtSpellings.ts"
 import { PHONE_GRAMMAR, RUT_GRAMMAR } from "./language/digitGrammars.ts"
 import { createTextState } from "./language/textModel.ts"
@@ -25,6 +24,8 @@ import {
 } from "./symbolMaps.ts"
 import { getValueScore } from "./valueScore.ts"
 
+/** Of the language model, relative to the recognizer. */
+const LANGUAGE_WEIGHT = 0.65
 /** The log-probability that a district is one particular place outside DISTRICT_SPELLINGS. */
 const UNLISTED_DISTRICT_SCORE = -8
 const UNLISTED_LETTER_SCORE = -2
@@ -36,10 +37,6 @@ export interface DecodeOptions {
   getColumnScore?: (foldedText: string) => number
   /** Favours a valid phone, RUT or district, but neither rewrites it nor flags an invalid one. */
   keepsWrittenForm?: boolean
-}
-
-interface ReadOptions extends DecodeOptions {
-  weights: DecodingWeights
 }
 
 /** A candidate value of a cell. */
@@ -69,10 +66,14 @@ function getEvidence(logLikelihood: number, greedyLogLikelihood: number) {
 }
 
 /** The readings of `frames` as written, best first. */
-export function readText(frames: Lattice, kind: FieldKind, options: ReadOptions): TextReading[] {
+export function readText(
+  frames: Lattice,
+  kind: FieldKind,
+  options: DecodeOptions = {},
+): TextReading[] {
   const lattice = mergeSymbols(frames, mapTextSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
-  return searchBeam(lattice, createTextState(kind, options.weights.language, options.expectedTexts))
+  return searchBeam(lattice, createTextState(kind, LANGUAGE_WEIGHT, options.expectedTexts))
     .map((hypothesis) => {
       const text = hypothesis.text.trim()
       const getEmissions = () => restoreCharacters(frames, alignText(lattice, hypothesis.text))
@@ -94,7 +95,7 @@ const DIGIT_FIELDS = {
 }
 
 /** Digits that the grammar does not favour are given as written, with their punctuation. */
-function readDigits(frames: Lattice, kind: "phone" | "rut", options: ReadOptions): Reading[] {
+function readDigits(frames: Lattice, kind: "phone" | "rut", options: DecodeOptions): Reading[] {
   const { mapSymbols, grammar, clean } = DIGIT_FIELDS[kind]
   const lattice = mergeSymbols(frames, mapSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(mergeSymbols(frames, mapAlphanumericSymbols))
@@ -110,7 +111,7 @@ function readDigits(frames: Lattice, kind: "phone" | "rut", options: ReadOptions
 }
 
 /** Scores every comuna, since one illegible letter can hide the right one from a beam search. */
-function readDistrict(frames: Lattice, options: ReadOptions): Reading[] {
+function readDistrict(frames: Lattice, options: DecodeOptions): Reading[] {
   const lattice = mergeSymbols(frames, mapAlphanumericSymbols)
   const greedyLogLikelihood = getGreedyLogLikelihood(lattice)
   const listed = DISTRICT_SPELLINGS.map(({ spelling, name, prior }) => {
@@ -126,7 +127,7 @@ function readDistrict(frames: Lattice, options: ReadOptions): Reading[] {
 }
 
 /** The candidate values of `kind` that `frames` may show. There is at least one; the best is first. */
-export function findReadings(frames: Lattice, kind: FieldKind, options: ReadOptions): Reading[] {
+export function findReadings(frames: Lattice, kind: FieldKind, options: DecodeOptions): Reading[] {
   if (options.keepsWrittenForm) return readText(frames, kind, options)
   if (kind === "phone" || kind === "rut") return readDigits(frames, kind, options)
   return kind === "district" ? readDistrict(frames, options) : readText(frames, kind, options)

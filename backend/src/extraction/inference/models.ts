@@ -17,6 +17,6 @@ export interface Models {
   detect: Detector
   /** Trained on Spanish handwriting and print. */
   recognize: Recognizer
-  /** PP-OCRv4's own recognizer. It makes other mistakes, and is the better one on tiny print. */
+  /** PP-OCRv4's own recognizer. It gives a second reading of tiny print. */
   recognizeWithStock: Recognizer
 }

@@ -12,7 +12,8 @@ import { measureContrast } from "./showThrough.ts"
 const SAMPLE_COUNT = 5
 /** In line heights. */
 const MAX_SAMPLE_WIDTH = 6
-const LEGIBLE_PROBABILITY = 0.85
+/** Upside-down print reaches a mean probability of 0.85. */
+const LEGIBLE_PROBABILITY = 0.93
 const MIN_LEGIBLE_LENGTH = 20
 /** Most pages are upright, so the turned reading must be clearly better. */
 const MIN_TURNED_ADVANTAGE = 1.15

@@ -6,6 +6,7 @@ import type { FrameProbabilities } from "../types.ts"
 import { readLine } from "./readLine.ts"
 
 const REGION = { box: { left: 10, top: 10, right: 110, bottom: 30 }, slope: 0 }
+const TINY_REGION = { box: { left: 10, top: 10, right: 60, bottom: 20 }, slope: 0 }
 const SOURCE = {
   gray: createBitmap({ width: 120, height: 40 }),
   background: [0],
@@ -22,24 +23,18 @@ describe("readLine", () => {
     expect((await readLine(REGION, SOURCE, recognizers)).text).toBe("Ana Soto")
   })
 
-  it("recognizes a clear line only once", async () => {
+  it("recognizes a line of ordinary height only once", async () => {
     const recognizers = createRecognizers(createFrames("Ana Soto"))
     await readLine(REGION, SOURCE, recognizers)
     expect(recognizers.recognizeWithStock).not.toHaveBeenCalled()
   })
 
-  it("recognizes even a clear phone twice", async () => {
-    const recognizers = createRecognizers(createFrames("9 6118 7131"))
-    await readLine(REGION, SOURCE, recognizers)
-    expect(recognizers.recognizeWithStock).toHaveBeenCalledOnce()
-  })
-
-  it("lets the second recognizer decide an unclear digit", async () => {
+  it("lets the stock recognizer decide an unclear digit in tiny text", async () => {
     const recognizers = createRecognizers(
       createFrames({ 1: 0.6, 7: 0.4 }, "20"),
       createFrames("720"),
     )
-    expect((await readLine(REGION, SOURCE, recognizers)).text).toBe("720")
+    expect((await readLine(TINY_REGION, SOURCE, recognizers)).text).toBe("720")
   })
 
   it("gives empty text for a region without characters", async () => {

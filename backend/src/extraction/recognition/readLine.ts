@@ -1,4 +1,3 @@
-import { LINE_WEIGHTS } from "../decoding/decodingWeights.ts"
 import { sliceFrames } from "../decoding/lattice.ts"
 import { poolReadings } from "../decoding/poolReadings.ts"
 import { readText, type TextReading } from "../decoding/readings.ts"
@@ -19,35 +18,20 @@ const MARGIN_Y = 0.04
 const TARGET_CHARACTER_WIDTH = 22
 const MIN_STRETCH = 0.9
 const MAX_STRETCH = 1.6
-const MIN_CLEAR_PROBABILITY = 0.95
-const MAX_CLEAR_CORRECTION = 3
-/** In pixels. On smaller text the first recognizer is sure of readings that lack a decimal point. */
-const MIN_CLEAR_HEIGHT = 14
-/** No vocabulary can catch a wrong digit in a phone, so it always gets a second reading. */
-const LONG_NUMBER = /(?:\d ?){8}/
+/** In pixels. The stock recognizer improves the reading of smaller text, and worsens handwriting. */
+const TINY_TEXT_HEIGHT = 14
 
 type Recognizers = Pick<Models, "recognize" | "recognizeWithStock">
 
 /** The readings of a whole line of unknown kind, best first. */
 export function readOutput(output: FrameProbabilities): TextReading[] {
-  return readText(sliceFrames(output), "text", { weights: LINE_WEIGHTS })
-}
-
-function isClear(readings: TextReading[], height: number): boolean {
-  const [{ reading, probability }] = poolReadings([readings], LINE_WEIGHTS)
-  return (
-    probability >= MIN_CLEAR_PROBABILITY &&
-    reading.correction <= MAX_CLEAR_CORRECTION &&
-    height >= MIN_CLEAR_HEIGHT &&
-    !LONG_NUMBER.test(reading.key)
-  )
+  return readText(sliceFrames(output), "text")
 }
 
 function getStretch({ width }: Bitmap, { key }: TextReading): number {
   return clamp((TARGET_CHARACTER_WIDTH * (key.length + 1)) / width, MIN_STRETCH, MAX_STRETCH)
 }
 
-/** Runs the second recognizer only where the first leaves a doubt. */
 async function recognizeCrop(
   getCrop: (stretch: number) => Bitmap,
   height: number,
@@ -56,11 +40,12 @@ async function recognizeCrop(
   const crop = getCrop(1)
   const output = await recognize(crop)
   const readings = readOutput(output)
-  const otherViews = isClear(readings, height)
-    ? []
-    : [await recognizeWithStock(getCrop(getStretch(crop, readings[0])))]
+  const otherViews =
+    height < TINY_TEXT_HEIGHT
+      ? [await recognizeWithStock(getCrop(getStretch(crop, readings[0])))]
+      : []
   const otherReadings = otherViews.map(readOutput)
-  const [{ reading }] = poolReadings([readings, ...otherReadings], LINE_WEIGHTS)
+  const [{ reading }] = poolReadings([readings, ...otherReadings])
   const frameScale = output.frameCount / reading.frameCount
   const emissions = reading.getEmissions().map((emission) => ({
     ...emission,
