@@ -33,7 +33,8 @@ def vary_glyph(glyph: PenGlyph, jitter: float, random: Random) -> Array:
     centre_offset = np.clip((random.gauss(0, 0.2), random.gauss(0, 0.28)), -0.6, 0.6)
     stroke_offsets = [(random.gauss(0, 0.6 * jitter), random.gauss(0, 0.6 * jitter)) for _ in glyph.stroke_lengths]
     points: Array = glyph.points * (1 + centre_offset * (1 - glyph.points / size))
-    return points + np.repeat(stroke_offsets, glyph.stroke_lengths, axis=0)
+    points += np.repeat(stroke_offsets, glyph.stroke_lengths, axis=0)
+    return points
 
 
 class PenStyle:
