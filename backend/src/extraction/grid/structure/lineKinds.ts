@@ -62,13 +62,12 @@ function classifyTightLine(
     : "newRow"
 }
 
-function classifyLine(
+function classifyUnruledLine(
   boundary: RowBoundary,
   style: RowStyle,
   followsWrappedLine: boolean,
 ): LineKind {
   const { distance, canWrap, filledShare } = boundary
-  if (boundary.isDrawn || boundary.isCertain || distance > MAX_LINE_DISTANCE) return "newRow"
   if (distance < TIGHT_DISTANCE_SHARE * style.rowDistance) return classifyTightLine(boundary, style)
   if (boundary.resemblesNewRow || (style.wrapsAreTight && filledShare === 1)) return "newRow"
   if (style.rowsAreDrawn) return canWrap && filledShare < 1 ? "wrapped" : "probablyWrapped"
@@ -81,12 +80,21 @@ function classifyLine(
   return isTail ? "probablyWrapped" : "newRow"
 }
 
-/** Wording outweighs a ruling here, because a long cell runs on to the paper's next line. */
-function isPhraseEnding(boundary: RowBoundary): boolean {
-  const { completesPhrase, canWrap, isCertain, filledShare, distance } = boundary
-  return (
-    completesPhrase && canWrap && !isCertain && filledShare < 1 && distance <= MAX_LINE_DISTANCE
-  )
+function classifyLine(
+  boundary: RowBoundary,
+  style: RowStyle,
+  followsWrappedLine: boolean,
+): LineKind {
+  const { distance, canWrap, filledShare } = boundary
+  if (boundary.isCertain || distance > MAX_LINE_DISTANCE) return "newRow"
+  const kind = boundary.isDrawn
+    ? "newRow"
+    : classifyUnruledLine(boundary, style, followsWrappedLine)
+  if (kind !== "newRow") return kind
+  // This applies across a ruling too, because a long cell continues on the paper's next line.
+  return boundary.followsUnfinishedPhrase && canWrap && filledShare < 1
+    ? "probablyWrapped"
+    : "newRow"
 }
 
 /** Decides for the line below each boundary whether it starts a row or continues the cells above. */
@@ -100,9 +108,5 @@ export function classifyLines(boundaries: RowBoundary[]): LineKind[] {
     ),
   }
   let kind: LineKind = "newRow"
-  return boundaries.map((boundary) => {
-    kind = classifyLine(boundary, style, kind !== "newRow")
-    if (kind === "newRow" && isPhraseEnding(boundary)) kind = "probablyWrapped"
-    return kind
-  })
+  return boundaries.map((boundary) => (kind = classifyLine(boundary, style, kind !== "newRow")))
 }

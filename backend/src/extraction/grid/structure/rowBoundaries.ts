@@ -22,7 +22,7 @@ export interface RowBoundary {
   /** Each cell below is under a phrase, and one of them starts in lower case. */
   continuesPhrases: boolean
   /** Each cell below is under a filled one, and one of those ends in a comma or a connective. */
-  completesPhrase: boolean
+  followsUnfinishedPhrase: boolean
   /** The lower row lacks a cell, or two where the cells above start in lower case anyway. */
   startsTail: boolean
   /** The share of the columns that the sparser of the two rows fills. */
@@ -131,7 +131,7 @@ function measureWording(upperRow: FragmentRow, lowerRow: FragmentRow, pairs: Lin
       lowerCaseCount > 0 &&
       pairs.length === lowerCount &&
       pairs.every(({ upper }) => getFragmentText(upper).includes(" ")),
-    completesPhrase:
+    followsUnfinishedPhrase:
       pairs.length === lowerCount &&
       pairs.some(({ upper }) => UNFINISHED_PHRASE.test(getFragmentText(upper))),
     startsTail:
